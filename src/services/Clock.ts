@@ -1,0 +1,6 @@
+import type { TimeZone } from '../types/time';
+
+/** The device's time and time zone. */
+export interface Clock extends TimeZone {
+  getEpochMs(): number;
+}

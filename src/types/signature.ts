@@ -1,0 +1,31 @@
+import type { LocalTimestamp, UtcTimestamp } from './time';
+
+/** An entry as the customer saw it when signing. */
+export interface SignedEntry {
+  id: string;
+  revision: number;
+  /** A canonical text of the figures. It detects office edits, which keep `revision`. */
+  figures: string;
+}
+
+/** The fields that travel in a times file. */
+export interface SignatureContent {
+  id: string;
+  signerName: string;
+  signedAt: LocalTimestamp;
+  /** SVG path data of `M` and `L` commands with integer coordinates in `SIGNATURE_VIEW_BOX`. */
+  path: string;
+  signedEntries: readonly SignedEntry[];
+}
+
+export interface Signature extends SignatureContent {
+  isImported: boolean;
+  sentAt: UtcTimestamp | null;
+}
+
+export type SignatureErrorCode =
+  | 'signerNameRequired'
+  | 'signerNameTooLong'
+  | 'signatureRequired'
+  | 'signatureTooLong'
+  | 'tooManySignatures';

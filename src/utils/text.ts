@@ -1,0 +1,46 @@
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Trims `text`, and replaces each run of control characters and line breaks with a space. */
+export function cleanSingleLine(text: string): string {
+  return text.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim();
+}
+
+/** Trims `text`, converts its line breaks to LF, and removes other control characters except tabs. */
+export function cleanMultiline(text: string): string {
+  return text
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/[^\P{Cc}\n\t]/gu, '')
+    .trim();
+}
+
+/** Returns the key under which two spellings of a name are equal. */
+export function normalizeName(name: string): string {
+  return name.trim().normalize('NFC').toLowerCase();
+}
+
+/** Removes accents and spells out `ß`. */
+export function removeDiacritics(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ß/g, 'ss');
+}
+
+/** Returns the form in which a search ignores case and accents. */
+export function normalizeSearchText(text: string): string {
+  return removeDiacritics(text.toLowerCase());
+}
+
+export function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+/** UTF-8 needs one to three bytes per UTF-16 code unit, so most texts need no encoding. */
+export function exceedsByteCount(text: string, maxByteCount: number): boolean {
+  if (text.length * 3 <= maxByteCount) {
+    return false;
+  }
+  return text.length > maxByteCount || countUtf8Bytes(text) > maxByteCount;
+}
