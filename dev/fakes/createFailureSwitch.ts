@@ -1,5 +1,6 @@
 export interface FailureSwitch {
   setFailing(isFailing: boolean): void;
+  isFailing(): boolean;
   /** Throws while the switch is on. */
   throwIfFailing(): void;
 }
@@ -11,6 +12,7 @@ export function createFailureSwitch(operationName: string): FailureSwitch {
     setFailing(isFailing) {
       isOn = isFailing;
     },
+    isFailing: () => isOn,
     throwIfFailing() {
       if (isOn) {
         throw new Error(`Simulated failure of ${operationName}`);

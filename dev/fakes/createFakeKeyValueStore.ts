@@ -11,6 +11,8 @@ export interface FakeKeyValueStore extends KeyValueStore {
   failNextWrite(successCount?: number): void;
   setWritesFailing(isFailing: boolean): void;
   setReadsFailing(isFailing: boolean): void;
+  areWritesFailing(): boolean;
+  areReadsFailing(): boolean;
 }
 
 function assertKeyCount(keyCount: number): void {
@@ -74,5 +76,7 @@ export function createFakeKeyValueStore(
     },
     setWritesFailing: writes.setFailing,
     setReadsFailing: reads.setFailing,
+    areWritesFailing: writes.isFailing,
+    areReadsFailing: reads.isFailing,
   };
 }

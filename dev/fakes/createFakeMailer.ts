@@ -17,6 +17,7 @@ export interface FakeMailer extends Mailer {
   /** Returns the last draft's attachment whose name ends in `extension`, or throws. */
   getLastAttachment(extension: string): TextFile;
   setFailing(isFailing: boolean): void;
+  isFailing(): boolean;
 }
 
 export function createFakeMailer(fileStore: FakeFileStore): FakeMailer {
@@ -62,5 +63,6 @@ export function createFakeMailer(fileStore: FakeFileStore): FakeMailer {
       return attachment;
     },
     setFailing: failure.setFailing,
+    isFailing: failure.isFailing,
   };
 }
