@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../ui/Icon';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  onRetry?(): unknown;
+}
+
+export function ErrorState({
+  title,
+  message,
+  icon = 'alert-circle-outline',
+  onRetry,
+}: ErrorStateProps) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={icon}
+      tone="error"
+      title={title}
+      message={message}
+      action={onRetry && { label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}

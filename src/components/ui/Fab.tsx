@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { radius, shadows, sizes, spacing } from '../../theme/metrics';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+/** The bottom padding that lets a list's last row scroll clear of the button. */
+export const FAB_CLEARANCE = sizes.fab + 2 * spacing.lg;
+
+interface FabProps {
+  label: string;
+  icon?: IconName;
+  onPress(): void;
+}
+
+/** Goes in the `fab` slot of `Screen`. */
+export function Fab({ label, icon = 'plus', onPress }: FabProps) {
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={styles.button}>
+      <IconTile icon={icon} tone="primary" size={sizes.fab} isRound />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignSelf: 'flex-end',
+    margin: spacing.lg,
+    marginTop: 0,
+    borderRadius: radius.round,
+    boxShadow: shadows.floating,
+  },
+});

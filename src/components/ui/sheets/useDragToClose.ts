@@ -1,0 +1,31 @@
+import { useRef, useState } from 'react';
+import { Animated, type GestureResponderEvent, type ViewProps } from 'react-native';
+
+const CLOSE_DISTANCE = 72;
+
+/** Follows a downward drag, and calls `onClose` when it is released beyond `CLOSE_DISTANCE`. */
+export function useDragToClose(onClose: () => void) {
+  const [dragOffset] = useState(() => new Animated.Value(0));
+  const startY = useRef(0);
+
+  function getDistance(event: GestureResponderEvent): number {
+    return Math.max(event.nativeEvent.pageY - startY.current, 0);
+  }
+
+  const dragHandlers: ViewProps = {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant: event => {
+      startY.current = event.nativeEvent.pageY;
+    },
+    onResponderMove: event => dragOffset.setValue(getDistance(event)),
+    onResponderTerminate: () => dragOffset.setValue(0),
+    onResponderRelease: event => {
+      dragOffset.setValue(0);
+      if (getDistance(event) > CLOSE_DISTANCE) {
+        onClose();
+      }
+    },
+  };
+
+  return { dragOffset, dragHandlers };
+}

@@ -1,0 +1,3 @@
+import type { orderEditor as english } from '../en/orderEditor';
+
+export const orderEditor: typeof english = {};

@@ -1,0 +1,3 @@
+import type { sendTimes as english } from '../en/sendTimes';
+
+export const sendTimes: typeof english = {};

@@ -1,0 +1,3 @@
+import type { signature as english } from '../en/signature';
+
+export const signature: typeof english = {};

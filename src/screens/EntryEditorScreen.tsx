@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/layout/Screen';
+
+export function EntryEditorScreen() {
+  return <Screen title="EntryEditor" />;
+}
