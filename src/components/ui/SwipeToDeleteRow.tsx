@@ -1,11 +1,4 @@
-import {
-  type ComponentProps,
-  type ComponentType,
-  type ReactNode,
-  type Ref,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityProps, StyleSheet, View, type ViewProps } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
@@ -13,6 +6,14 @@ import { useColors } from '../../theme/useColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// The library's types omit `children`.
+declare module 'react-native-swipe-list-view' {
+  interface IPropsSwipeRow<T> {
+    item: T;
+    children: ReactNode;
+  }
+}
 
 const BUTTON_WIDTH = 88;
 
@@ -26,11 +27,6 @@ interface SwipeToDeleteRowProps {
   children(actionProps: DeleteActionProps): ReactNode;
   isDisabled?: boolean;
 }
-
-// The library's types omit `children`.
-const TypedSwipeRow = SwipeRow as ComponentType<
-  ComponentProps<typeof SwipeRow> & { children: ReactNode; ref: Ref<SwipeRow<unknown>> }
->;
 
 /** Drops the props that `SwipeRow` injects into its children, which a `View` does not know. */
 function Layer({ style, children }: ViewProps) {
@@ -57,7 +53,7 @@ export function SwipeToDeleteRow({
     return children({});
   }
   return (
-    <TypedSwipeRow
+    <SwipeRow
       ref={rowRef}
       disableRightSwipe
       rightOpenValue={-BUTTON_WIDTH}
@@ -84,7 +80,7 @@ export function SwipeToDeleteRow({
           onAccessibilityAction: () => onDelete(),
         })}
       </Layer>
-    </TypedSwipeRow>
+    </SwipeRow>
   );
 }
 

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useContext } from 'react';
 import {
   KeyboardAvoidingView,
+  StatusBar,
   type StyleProp,
   StyleSheet,
   View,
@@ -66,6 +67,7 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
+      {backdrop && isFocused && <StatusBar barStyle="light-content" />}
       {backdrop && <View style={StyleSheet.absoluteFill}>{backdrop}</View>}
       <View
         style={[
