@@ -77,6 +77,8 @@ export interface OrderSummary {
   unsentEntryCount: number;
   /** Unsent entries, deletions, signatures and Mark done. */
   unsentChangeCount: number;
+  /** The day on which the latest entry ends; `null` without entries. */
+  lastEntryDate: IsoDate | null;
 }
 
 export interface OrderAggregate extends OrderRecords {

@@ -1,0 +1,72 @@
+import * as v from 'valibot';
+import { LIMITS } from '../../constants/limits';
+import type { Material } from '../../types/timeEntry';
+import { normalizeName } from '../../utils/text';
+import { createCheck, createLineSchema, createRequiredLineSchema } from '../validation/schemas';
+
+/** `1,250` is 1.25 in German and 1250 in English. */
+const AMBIGUOUS_QUANTITY_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const QUANTITY_PATTERN = /^(\d+|\d*[.,]\d+)$/;
+
+function roundQuantity(quantity: number): number {
+  return Math.round(quantity * 1000) / 1000;
+}
+
+function parseQuantity(text: string): number {
+  return QUANTITY_PATTERN.test(text) ? Number(text.replace(',', '.')) : NaN;
+}
+
+const quantitySchema = v.pipe(
+  v.number('quantityInvalid'),
+  createCheck(
+    quantity =>
+      quantity > 0 && quantity <= LIMITS.maxQuantity && roundQuantity(quantity) === quantity,
+    'quantityInvalid',
+  ),
+);
+
+export const materialSchema = v.object({
+  name: createRequiredLineSchema(
+    LIMITS.maxMaterialNameLength,
+    'materialNameRequired',
+    'materialNameTooLong',
+  ),
+  quantity: quantitySchema,
+  unit: v.nullish(createLineSchema(LIMITS.maxUnitLength, 'unitTooLong'), ''),
+});
+
+/** A material with its quantity as typed. */
+export const materialFormSchema = v.object({
+  ...materialSchema.entries,
+  quantity: v.pipe(
+    v.string(),
+    v.trim(),
+    createCheck(text => !AMBIGUOUS_QUANTITY_PATTERN.test(text), 'quantityAmbiguous'),
+    v.transform(parseQuantity),
+    quantitySchema,
+  ),
+});
+
+export const materialListSchema = v.pipe(
+  v.array(materialSchema),
+  v.maxLength(LIMITS.maxMaterialCount, 'tooManyMaterials'),
+);
+
+/** Sums by name and unit, ignoring case. Keeps the first spelling, and omits sums of zero. */
+export function sumMaterials(materials: readonly Material[]): Material[] {
+  const sums = new Map<string, Material>();
+  materials.forEach(material => {
+    const key = `${normalizeName(material.name)}\n${normalizeName(material.unit)}`;
+    const sum = sums.get(key) ?? { ...material, quantity: 0 };
+    sums.set(key, { ...sum, quantity: roundQuantity(sum.quantity + material.quantity) });
+  });
+  return [...sums.values()].filter(({ quantity }) => quantity !== 0);
+}
+
+export function subtractMaterials(
+  minuend: readonly Material[],
+  subtrahend: readonly Material[],
+): Material[] {
+  const negated = subtrahend.map(material => ({ ...material, quantity: -material.quantity }));
+  return sumMaterials([...minuend, ...negated]);
+}

@@ -1,0 +1,84 @@
+import type { AppData } from '../../types/appData';
+import type { OrderAggregate, OrderRecords, OrderSummary, WorkOrder } from '../../types/order';
+import type { Result } from '../../types/result';
+import type { Signature } from '../../types/signature';
+import type { TimeEntry } from '../../types/timeEntry';
+import { compareStrings } from '../../utils/collections';
+import { fail, succeed } from '../../utils/result';
+import { isUnsentEntry } from '../entries/entryState';
+import { getLocalDate } from '../time/timestamps';
+import { countUnsentNonEntryChanges } from '../transfer/unsentChanges';
+import { sumPlannedMinutes } from './operations';
+
+/** One pass over the entries, because this runs for every stored entry at start. */
+function summarizeOrder(records: OrderRecords): OrderSummary {
+  let recordedMinutes = 0;
+  let uninvoicedMinutes = 0;
+  let unsentMinutes = 0;
+  let unsentEntryCount = 0;
+  let lastTimestamp = '';
+  records.entries.forEach(entry => {
+    recordedMinutes += entry.durationMin;
+    if (entry.invoicedAt === null) {
+      uninvoicedMinutes += entry.durationMin;
+    }
+    if (isUnsentEntry(entry)) {
+      unsentMinutes += entry.durationMin;
+      unsentEntryCount += 1;
+    }
+    const endTimestamp = entry.end ?? entry.start;
+    if (endTimestamp > lastTimestamp) {
+      lastTimestamp = endTimestamp;
+    }
+  });
+  return {
+    plannedMinutes: sumPlannedMinutes(records.order.operations),
+    recordedMinutes,
+    uninvoicedMinutes,
+    unsentMinutes,
+    unsentEntryCount,
+    unsentChangeCount: unsentEntryCount + countUnsentNonEntryChanges(records),
+    lastEntryDate: lastTimestamp === '' ? null : getLocalDate(lastTimestamp),
+  };
+}
+
+/** `records.entries` must be sorted by `compareEntries`. */
+export function createOrderAggregate(records: OrderRecords): OrderAggregate {
+  const { order, entries, signatures } = records;
+  return { order, entries, signatures, summary: summarizeOrder(records) };
+}
+
+export function updateOrderFields(
+  records: OrderRecords,
+  fields: Partial<WorkOrder>,
+): OrderAggregate {
+  return createOrderAggregate({ ...records, order: { ...records.order, ...fields } });
+}
+
+export function compareEntries(left: TimeEntry, right: TimeEntry): number {
+  return compareStrings(left.start, right.start) || compareStrings(left.id, right.id);
+}
+
+export function compareSignatures(left: Signature, right: Signature): number {
+  return compareStrings(left.signedAt, right.signedAt) || compareStrings(left.id, right.id);
+}
+
+/** Returns `entries` with `entry` added, or replacing the entry with its id, in sort order. */
+export function upsertEntry(entries: readonly TimeEntry[], entry: TimeEntry): TimeEntry[] {
+  const nextEntries = entries.filter(({ id }) => id !== entry.id);
+  const index = nextEntries.findIndex(other => compareEntries(other, entry) > 0);
+  nextEntries.splice(index === -1 ? nextEntries.length : index, 0, entry);
+  return nextEntries;
+}
+
+export function findOrder(
+  { orders }: Pick<AppData, 'orders'>,
+  orderId: string,
+): OrderAggregate | undefined {
+  return orders.find(({ order }) => order.id === orderId);
+}
+
+export function getOrder(data: AppData, orderId: string): Result<OrderAggregate> {
+  const aggregate = findOrder(data, orderId);
+  return aggregate ? succeed(aggregate) : fail('orderNotFound');
+}

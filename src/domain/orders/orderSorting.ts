@@ -1,0 +1,40 @@
+import type { OrderAggregate, OrderStatus } from '../../types/order';
+import { compareStrings } from '../../utils/collections';
+
+const OPEN_RANK = 0;
+const NO_DUE_DATE = '9999-12-31';
+
+const STATUS_RANKS: Record<OrderStatus, number> = {
+  draft: OPEN_RANK,
+  handed_out: OPEN_RANK,
+  received: OPEN_RANK,
+  in_progress: OPEN_RANK,
+  done: 1,
+  invoiced: 2,
+  archived: 3,
+};
+
+/** True while work on the order is outstanding, so that it can be overdue. */
+export function isOpenStatus(status: OrderStatus): boolean {
+  return STATUS_RANKS[status] === OPEN_RANK;
+}
+
+/** Open orders come first, by due date. The others follow by status, newest first. */
+export function compareOrders(
+  { order: left }: OrderAggregate,
+  { order: right }: OrderAggregate,
+): number {
+  const rankDifference = STATUS_RANKS[left.status] - STATUS_RANKS[right.status];
+  if (rankDifference !== 0) {
+    return rankDifference;
+  }
+  const dueDateOrder = isOpenStatus(left.status)
+    ? compareStrings(left.dueDate ?? NO_DUE_DATE, right.dueDate ?? NO_DUE_DATE)
+    : 0;
+  return (
+    dueDateOrder ||
+    compareStrings(right.createdAt, left.createdAt) ||
+    compareStrings(right.number, left.number) ||
+    compareStrings(left.id, right.id)
+  );
+}

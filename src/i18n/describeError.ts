@@ -1,0 +1,14 @@
+import type { TFunction } from 'i18next';
+import type { AppError } from '../types/result';
+
+/** Returns the user's message for `error`, preceded by its location in an imported file. */
+export function describeError(t: TFunction, { code, params, record, field }: AppError): string {
+  const cause = t(`errors.${code}`, { replace: params });
+  if (!record) {
+    return cause;
+  }
+  const recordName = t(`errors.location.${record.type}`, { position: (record.index ?? 0) + 1 });
+  return field
+    ? t('errors.location.messageWithField', { record: recordName, field, cause })
+    : t('errors.location.message', { record: recordName, cause });
+}

@@ -1,0 +1,5 @@
+import { planCreateProfile, planUpdateSettings } from '../../domain/profile/saveProfile';
+import { createWriteThunk } from '../writePath';
+
+export const createProfile = createWriteThunk(planCreateProfile);
+export const updateSettings = createWriteThunk(planUpdateSettings);
