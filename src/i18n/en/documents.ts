@@ -1,1 +1,20 @@
-export const documents = {};
+export const documents = {
+  adjustment: 'Adjustment of an invoiced entry',
+  employeeHeading: 'Times of {{name}}',
+  hoursInBothForms: '{{duration}} h ({{decimalHours}})',
+  total: 'Total {{duration}} h',
+  columns: {
+    orderNumber: 'order number',
+    operation: 'operation',
+    employee: 'employee',
+    date: 'date',
+    start: 'start',
+    end: 'end',
+    break: 'break',
+    hours: 'hours',
+    note: 'note',
+    material: 'material',
+    quantity: 'quantity',
+    unit: 'unit',
+  },
+};

@@ -1,0 +1,69 @@
+import { isAdjustment } from '../domain/entries/entryState';
+import { getOperationName } from '../domain/orders/operations';
+import { countDaysBetween } from '../domain/time/calendar';
+import { formatMinutes } from '../domain/time/durationText';
+import { getLocalDate, getLocalTime } from '../domain/time/timestamps';
+import { formatNumber } from '../i18n/formatNumber';
+import type { Language } from '../types/profile';
+import type { LocalTimestamp } from '../types/time';
+import type { Material } from '../types/timeEntry';
+import { groupBy } from '../utils/collections';
+import { normalizeName } from '../utils/text';
+import type { DocumentContext } from './documentContext';
+import { sumRowMinutes, type ReportRow } from './reportRows';
+
+const INDENT = '  ';
+
+/** Returns ` (+1)` for an end on the day after the start, and no text for the same day. */
+export function formatDayOffset(start: LocalTimestamp, end: LocalTimestamp): string {
+  const dayCount = countDaysBetween(getLocalDate(start), getLocalDate(end));
+  return dayCount > 0 ? ` (+${dayCount})` : '';
+}
+
+/** Returns `2.5 m²`, or `3` without a unit. */
+export function formatQuantity({ quantity, unit }: Material, language: Language): string {
+  return `${formatNumber(quantity, language)} ${unit}`.trim();
+}
+
+/** Returns `WO-0012 Bathroom renovation – Tiling: 2024-05-06 07:30–12:00, break 30, 4:00 h`. */
+export function formatEntryLine({ order, entry }: ReportRow, { t }: DocumentContext): string {
+  const { start, end } = entry;
+  const subject = `${order.number} ${order.title} – ${getOperationName(order, entry.operationId)}`;
+  const hours = t('common.hours', { duration: formatMinutes(entry.durationMin) });
+  if (end === null) {
+    return `${subject}: ${getLocalDate(start)}, ${hours}`;
+  }
+  const interval = `${getLocalTime(start)}–${getLocalTime(end)}${formatDayOffset(start, end)}`;
+  const breakText = t('common.breakMinutes', { minutes: entry.breakMin });
+  return `${subject}: ${getLocalDate(start)} ${interval}, ${breakText}, ${hours}`;
+}
+
+/** Returns the lines that stand indented beneath an entry's line. */
+export function listEntryDetails({ entry }: ReportRow, context: DocumentContext): string[] {
+  return [
+    ...(isAdjustment(entry) ? [context.t('documents.adjustment')] : []),
+    ...entry.note.split('\n').filter(line => line.trim() !== ''),
+    ...entry.materials.map(
+      material => `+ ${formatQuantity(material, context.language)} ${material.name}`,
+    ),
+  ];
+}
+
+export function formatTotalLine(rows: readonly ReportRow[], { t }: DocumentContext): string {
+  return t('documents.total', { duration: formatMinutes(sumRowMinutes(rows)) });
+}
+
+/** Returns the text form: a heading and the lines of each employee, and then the total. */
+export function buildHoursText(rows: readonly ReportRow[], context: DocumentContext): string {
+  const rowsByEmployee = groupBy(rows, ({ entry }) => normalizeName(entry.employeeName));
+  const sections = [...rowsByEmployee.values()].map(employeeRows =>
+    [
+      context.t('documents.employeeHeading', { name: employeeRows[0]?.entry.employeeName }),
+      ...employeeRows.flatMap(row => [
+        formatEntryLine(row, context),
+        ...listEntryDetails(row, context).map(line => `${INDENT}${line}`),
+      ]),
+    ].join('\n'),
+  );
+  return [...sections, formatTotalLine(rows, context)].join('\n\n');
+}
