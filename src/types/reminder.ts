@@ -14,4 +14,9 @@ export interface Reminder {
   enabled: boolean;
 }
 
-export type ReminderErrorCode = 'reminderInPast' | 'reminderLimitReached';
+export type ReminderErrorCode =
+  | 'reminderNotFound'
+  | 'reminderTitleTooLong'
+  | 'reminderBodyTooLong'
+  | 'reminderInPast'
+  | 'reminderLimitReached';

@@ -1,0 +1,37 @@
+import * as v from 'valibot';
+import { LIMITS } from '../../constants/limits';
+import {
+  createMultilineSchema,
+  createRequiredLineSchema,
+  dateSchema,
+  idSchema,
+  localTimestampSchema,
+} from '../validation/schemas';
+
+const contentEntries = {
+  title: createRequiredLineSchema(
+    LIMITS.maxReminderTitleLength,
+    'titleRequired',
+    'reminderTitleTooLong',
+  ),
+  body: createMultilineSchema(LIMITS.maxReminderBodyLength, 'reminderBodyTooLong'),
+  repeat: v.picklist(['none', 'daily', 'weekdays']),
+  orderId: v.nullable(idSchema),
+};
+
+/** A stored `Reminder`. */
+export const reminderSchema = v.object({
+  id: idSchema,
+  ...contentEntries,
+  fireAt: localTimestampSchema,
+  notificationId: idSchema,
+  enabled: v.boolean(),
+});
+
+export const reminderFormSchema = v.object({
+  ...contentEntries,
+  date: dateSchema,
+  time: v.pipe(v.string('timeInvalid'), v.isoTime('timeInvalid')),
+});
+
+export type ReminderFormValues = v.InferInput<typeof reminderFormSchema>;
