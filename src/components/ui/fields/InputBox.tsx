@@ -60,8 +60,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     fontFamily: fontFamilies.medium,
     fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   afterIcon: { paddingLeft: 41 },
   multiline: { minHeight: 88, maxHeight: 180, textAlignVertical: 'top' },
