@@ -79,8 +79,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View
         style={[styles.background, { backgroundColor: colors.surface, borderColor: colors.border }]}
       />
-      {renderTab('Orders')}
-      {renderTab('Hours')}
+      <View style={styles.side}>
+        {renderTab('Orders')}
+        {renderTab('Hours')}
+      </View>
       <Touchable
         label={t('common.tabs.scan')}
         onPress={() => navigation.navigate('Scan')}
@@ -88,13 +90,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       >
         <Icon name="qrcode-scan" size={26} color="inverseAccent" />
       </Touchable>
-      {renderTab('Reminders')}
-      <TabBarItem
-        role="button"
-        label={t('common.tabs.settings')}
-        icon="cog-outline"
-        onPress={() => navigation.navigate('Settings')}
-      />
+      <View style={styles.side}>
+        {renderTab('Reminders')}
+        <TabBarItem
+          role="button"
+          label={t('common.tabs.settings')}
+          icon="cog-outline"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
     </View>
   );
 }
@@ -110,10 +114,12 @@ const styles = StyleSheet.create({
     left: 0,
     borderTopWidth: 1,
   },
+  side: { flex: 1, flexDirection: 'row', marginTop: SCAN_BUTTON_RISE },
   item: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: 54,
-    marginTop: SCAN_BUTTON_RISE,
     paddingTop: 10,
     alignItems: 'center',
     gap: 3,
@@ -121,7 +127,7 @@ const styles = StyleSheet.create({
   scanButton: {
     width: sizes.fab,
     height: sizes.fab,
-    marginHorizontal: spacing.sm,
+    marginHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

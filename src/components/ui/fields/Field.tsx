@@ -30,10 +30,10 @@ export function Field({ label, error, hint, style, isFocused, children }: FieldL
   }, [error, scroller]);
 
   useEffect(() => {
-    if (isFocused && viewRef.current && scroller) {
-      scroller.setFocusedField(viewRef.current);
-      scroller.revealField(viewRef.current);
-      const field = viewRef.current;
+    const field = viewRef.current;
+    if (isFocused && field && scroller) {
+      scroller.setFocusedField(field);
+      scroller.revealField(field);
       return () => scroller.clearFocusedField(field);
     }
   }, [isFocused, scroller]);

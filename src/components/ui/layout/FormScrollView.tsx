@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useMemo, useRef } from 'react';
+import { createContext, type ReactNode, useCallback, useMemo, useRef } from 'react';
 import {
   type LayoutChangeEvent,
   ScrollView,
@@ -39,27 +39,28 @@ export function FormScrollView({ children, style, contentStyle }: FormScrollView
   const contentRef = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
   const focusedField = useRef<View | null>(null);
+  const pendingFields = useRef<View[]>([]);
 
-  const scroller = useMemo<FieldScroller>(() => {
-    const pendingFields: View[] = [];
-
-    async function revealPendingFields() {
-      const content = contentRef.current;
-      const fields = pendingFields.splice(0);
-      const bounds = content
-        ? await Promise.all(fields.map(field => measureField(field, content)))
-        : [];
-      const [first] = bounds.sort((left, right) => left.top - right.top);
-      if (first) {
-        const { top, height } = viewport.current;
-        const y = Math.min(first.top, Math.max(top, first.bottom - height));
-        scrollRef.current?.scrollTo({ y: Math.max(y, 0) });
-      }
+  const revealPendingFields = useCallback(async () => {
+    const content = contentRef.current;
+    // Before the first layout, the fields stay pending.
+    if (!content || viewport.current.height === 0) {
+      return;
     }
+    const fields = pendingFields.current.splice(0);
+    const bounds = await Promise.all(fields.map(field => measureField(field, content)));
+    const [first] = bounds.sort((left, right) => left.top - right.top);
+    if (first) {
+      const { top, height } = viewport.current;
+      const y = Math.min(first.top, Math.max(top, first.bottom - height));
+      scrollRef.current?.scrollTo({ y: Math.max(y, 0) });
+    }
+  }, []);
 
-    return {
+  const scroller = useMemo<FieldScroller>(
+    () => ({
       revealField(field) {
-        pendingFields.push(field);
+        pendingFields.current.push(field);
         Promise.resolve().then(revealPendingFields);
       },
       setFocusedField(field) {
@@ -70,14 +71,16 @@ export function FormScrollView({ children, style, contentStyle }: FormScrollView
           focusedField.current = null;
         }
       },
-    };
-  }, []);
+    }),
+    [revealPendingFields],
+  );
 
   function handleLayout(event: LayoutChangeEvent) {
     viewport.current.height = event.nativeEvent.layout.height;
     if (focusedField.current) {
-      scroller.revealField(focusedField.current);
+      pendingFields.current.push(focusedField.current);
     }
+    revealPendingFields();
   }
 
   return (
