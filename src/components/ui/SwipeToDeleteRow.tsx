@@ -79,6 +79,13 @@ export function SwipeToDeleteRow({
           accessibilityActions: [{ name: 'delete', label: deleteLabel }],
           onAccessibilityAction: () => onDelete(),
         })}
+        {isRevealed && (
+          <Touchable
+            label={t('common.cancel')}
+            onPress={() => rowRef.current?.closeRow()}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </Layer>
     </SwipeRow>
   );
