@@ -65,6 +65,9 @@ export function parseTransferPayload(text: string): Result<TransferPayload> {
   if (!v.is(payloadHeaderSchema, json)) {
     return fail('notAWorkOrder');
   }
+  if (text.includes('\uFFFD')) {
+    return fail('fileEncodingInvalid');
+  }
   const parsed = parseInput(payloadSchema, json);
   if (!parsed.ok) {
     return { ok: false, error: locateError(parsed.error) };

@@ -18,7 +18,8 @@ export function encodeQrText(payload: TransferPayload): string | null {
 
 /** Refuses a file that the importing device would refuse for its size. */
 export function encodeFileText(payload: TransferPayload): Result<string> {
-  const text = JSON.stringify(payload);
+  // On import, an unescaped U+FFFD means that the file was saved in another encoding.
+  const text = JSON.stringify(payload).replace(/\uFFFD/g, escapeCodeUnit);
   return exceedsByteCount(text, MAX_TRANSFER_FILE_BYTES)
     ? fail('transferFileTooLarge')
     : succeed(text);
