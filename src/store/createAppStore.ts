@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { createRepository } from '../repository/createRepository';
 import type { Services } from '../services/Services';
 import { createTaskQueue } from '../utils/taskQueue';
+import { notificationMiddleware } from './notifications/notificationMiddleware';
 import { rootReducer } from './rootReducer';
 import type { ThunkDependencies } from './storeTypes';
 
@@ -10,6 +11,7 @@ export function createAppStore(services: Services) {
     services,
     repository: createRepository(services),
     enqueueStorageTask: createTaskQueue(),
+    enqueueNotificationTask: createTaskQueue(),
   };
   return configureStore({
     reducer: rootReducer,
@@ -20,6 +22,6 @@ export function createAppStore(services: Services) {
         // Both checks traverse every entry on every action. The readonly types prevent mutation.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(notificationMiddleware),
   });
 }

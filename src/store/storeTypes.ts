@@ -10,6 +10,8 @@ export interface ThunkDependencies {
   repository: Repository;
   /** Serialises all use of `repository`. */
   enqueueStorageTask: EnqueueTask;
+  /** Serialises all changes to scheduled and displayed notifications. */
+  enqueueNotificationTask: EnqueueTask;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -10,13 +10,13 @@ export interface Reminder {
   fireAt: LocalTimestamp;
   repeat: ReminderRepeat;
   orderId: string | null;
+  /** Changes with each edit, so that one id always stands for one content and schedule. */
   notificationId: string;
   enabled: boolean;
 }
 
+/** Why an enabled reminder is not scheduled. */
+export type ReminderProblem = 'blocked' | 'limitReached';
+
 export type ReminderErrorCode =
-  | 'reminderNotFound'
-  | 'reminderTitleTooLong'
-  | 'reminderBodyTooLong'
-  | 'reminderInPast'
-  | 'reminderLimitReached';
+  'reminderNotFound' | 'reminderTitleTooLong' | 'reminderBodyTooLong' | 'reminderInPast';

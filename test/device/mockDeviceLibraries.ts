@@ -4,11 +4,13 @@ import { fileSystemMock, fileSystemModule } from './fileSystemMock';
 import { htmlToPdfMock, htmlToPdfModule } from './htmlToPdfMock';
 import { linkingMock } from './linkingMock';
 import { localizeMock, localizeModule } from './localizeMock';
+import { createNotifeeModule, notifeeMock } from './notifeeMock';
 import { shareMock, shareModule } from './shareMock';
 import { barcodeScannerModule, visionCameraMock, visionCameraModule } from './visionCameraMock';
 
 // A test imports this file before the adapter under test.
 jest.doMock('@dr.pogodin/react-native-fs', () => fileSystemModule);
+jest.doMock('@notifee/react-native', createNotifeeModule);
 jest.doMock('@react-native-async-storage/async-storage', () => asyncStorageModule);
 jest.doMock('@react-native-documents/picker', () => documentPickerModule);
 jest.doMock('react-native-html-to-pdf', () => htmlToPdfModule);
@@ -25,6 +27,7 @@ beforeEach(() => {
     htmlToPdfMock,
     linkingMock,
     localizeMock,
+    notifeeMock,
     shareMock,
     visionCameraMock,
   ].forEach(mock => mock.reset());

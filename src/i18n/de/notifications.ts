@@ -1,3 +1,15 @@
 import type { notifications as english } from '../en/notifications';
 
-export const notifications: typeof english = {};
+export const notifications: typeof english = {
+  reminderChannel: 'Erinnerungen',
+  timerChannel: 'Laufende Stoppuhr',
+  pause: 'Pause',
+  resume: 'Weiter',
+  stop: 'Stopp',
+  pausedTitle: 'Pausiert bei {{elapsed}} · {{operation}}',
+  questionTitle: 'Soll die Stoppuhr noch laufen?',
+  questionBody: 'Gestartet vor {{hours}} Stunden: {{operation}}, {{order}}',
+  alertTitle: 'Die Stoppuhr wurde nicht geändert',
+  alertBody: 'Tippen Sie, um sie in Craftslip zu prüfen.',
+  timerSaved: '{{duration}} gespeichert',
+};

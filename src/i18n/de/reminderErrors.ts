@@ -5,5 +5,4 @@ export const reminderErrors: Record<ReminderErrorCode, string> = {
   reminderTitleTooLong: 'Bitte den Titel auf {{maxReminderTitleLength}} Zeichen kürzen',
   reminderBodyTooLong: 'Bitte die Nachricht auf {{maxReminderBodyLength}} Zeichen kürzen',
   reminderInPast: 'Bitte eine Zeit in der Zukunft wählen',
-  reminderLimitReached: 'Mehr Erinnerungen sind nicht möglich. Bitte zuerst eine ausschalten',
 };

@@ -1,1 +1,13 @@
-export const notifications = {};
+export const notifications = {
+  reminderChannel: 'Reminders',
+  timerChannel: 'Running timer',
+  pause: 'Pause',
+  resume: 'Resume',
+  stop: 'Stop',
+  pausedTitle: 'Paused at {{elapsed}} · {{operation}}',
+  questionTitle: 'Should the timer still run?',
+  questionBody: 'It was started {{hours}} hours ago: {{operation}}, {{order}}',
+  alertTitle: 'The timer was not changed',
+  alertBody: 'Tap to check it in Craftslip.',
+  timerSaved: '{{duration}} saved',
+};

@@ -5,5 +5,4 @@ export const reminderErrors: Record<ReminderErrorCode, string> = {
   reminderTitleTooLong: 'Shorten the title to {{maxReminderTitleLength}} characters',
   reminderBodyTooLong: 'Shorten the message to {{maxReminderBodyLength}} characters',
   reminderInPast: 'Choose a time in the future',
-  reminderLimitReached: 'This phone cannot hold more reminders. Turn one off first',
 };
