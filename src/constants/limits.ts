@@ -26,6 +26,7 @@ export const LIMITS = {
   maxSignerNameLength: 80,
   maxSignaturePathLength: 40_000,
   maxSignatureCount: 50,
+  maxPdfEntryCount: 5_000,
   maxReminderTitleLength: 80,
   maxReminderBodyLength: 500,
   maxQrPayloadLength: 2_000,

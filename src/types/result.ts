@@ -1,6 +1,7 @@
 import type { StorageErrorCode } from './appData';
 import type { DataExportErrorCode } from './dataExport';
 import type { OrderErrorCode } from './order';
+import type { PdfErrorCode } from './pdf';
 import type { ProfileErrorCode } from './profile';
 import type { ReminderErrorCode } from './reminder';
 import type { SignatureErrorCode } from './signature';
@@ -13,6 +14,7 @@ export type ErrorCode =
   | DataExportErrorCode
   | EntryErrorCode
   | OrderErrorCode
+  | PdfErrorCode
   | ProfileErrorCode
   | ReminderErrorCode
   | SignatureErrorCode

@@ -28,4 +28,7 @@ export type SignatureErrorCode =
   | 'signerNameTooLong'
   | 'signatureRequired'
   | 'signatureTooLong'
-  | 'tooManySignatures';
+  | 'tooManySignatures'
+  | 'signedEntriesRequired'
+  | 'signatureExceedsTimesFile'
+  | 'signatureAlreadySent';

@@ -72,6 +72,18 @@ export const errors: typeof englishErrors = {
   signatureRequired: 'Bitte im Feld unterschreiben',
   signatureTooLong: 'Die Unterschrift hat zu viele Striche. Bitte löschen und neu unterschreiben',
   tooManySignatures: 'Ein Auftrag hat höchstens {{maxSignatureCount}} Unterschriften',
+  signedEntriesRequired: 'Bitte zuerst Zeiten erfassen, dann kann der Kunde unterschreiben',
+  signatureExceedsTimesFile:
+    'Mit einer weiteren Unterschrift wären die Zeiten dieses Auftrags zum Senden größer als {{maxTransferFileMegabytes}} MB. Bitte einen zweiten Auftrag verwenden',
+  signatureAlreadySent: 'Diese Unterschrift wurde gesendet und lässt sich nicht mehr entfernen',
+
+  timesheetTooLong:
+    'Ein PDF-Stundenzettel fasst höchstens {{maxPdfEntryCount, number}} Einträge. Bitte den Zeitraum verkürzen oder nur die Tabelle senden',
+  jobSheetTooLong:
+    'Ein PDF-Arbeitsnachweis fasst höchstens {{maxPdfEntryCount, number}} Einträge. Bitte stattdessen einen Bericht aus dem Stundenbuch senden',
+  pdfFailed:
+    'Das PDF konnte nicht erstellt werden. Bitte den freien Speicher prüfen und erneut versuchen',
+  shareFailed: 'Die Datei konnte nicht geteilt werden. Bitte erneut versuchen',
 
   writeFailed:
     'Speichern fehlgeschlagen, nichts wurde geändert. Bitte freien Speicher prüfen und erneut versuchen',

@@ -70,6 +70,17 @@ const messages = {
   signatureRequired: 'Sign in the box',
   signatureTooLong: 'This signature has too many strokes. Clear it and sign again',
   tooManySignatures: 'An order holds up to {{maxSignatureCount}} signatures',
+  signedEntriesRequired: 'Record time on this order before the customer signs',
+  signatureExceedsTimesFile:
+    'With another signature, this order’s times would be over the limit of {{maxTransferFileMegabytes}} MB for sending. Use a second order',
+  signatureAlreadySent: 'This signature has been sent and can no longer be removed',
+
+  timesheetTooLong:
+    'A PDF timesheet holds up to {{maxPdfEntryCount, number}} entries. Narrow the date range, or send the table only',
+  jobSheetTooLong:
+    'A PDF job sheet holds up to {{maxPdfEntryCount, number}} entries. Send a report from the book of hours instead',
+  pdfFailed: 'The PDF could not be made. Check the phone’s free space and try again',
+  shareFailed: 'The file could not be shared. Try again',
 
   writeFailed:
     'Could not save, and nothing was changed. Check the phone’s free space and try again',

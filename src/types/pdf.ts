@@ -1,0 +1,1 @@
+export type PdfErrorCode = 'timesheetTooLong' | 'jobSheetTooLong' | 'pdfFailed' | 'shareFailed';
