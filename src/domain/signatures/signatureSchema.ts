@@ -23,3 +23,5 @@ export const signatureContentSchema = v.object({
   ),
   signedEntries: v.array(v.object({ id: idSchema, revision: revisionSchema, figures: v.string() })),
 });
+
+export const signerFormSchema = v.pick(signatureContentSchema, ['signerName']);

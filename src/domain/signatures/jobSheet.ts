@@ -1,0 +1,96 @@
+import type { OrderRecords, WorkOrder } from '../../types/order';
+import type { Signature } from '../../types/signature';
+import type { Material, TimeEntry } from '../../types/timeEntry';
+import { groupBy } from '../../utils/collections';
+import { sumDurationMinutes } from '../entries/entryState';
+import { sumMaterials } from '../entries/materials';
+import { getSignatureCoverage, type SignatureCoverage } from './signatureCoverage';
+
+export interface OperationTotal {
+  id: string;
+  name: string;
+  minutes: number;
+}
+
+/** Entries with their totals, and the signatures that cover exactly these entries. */
+export interface JobSheetPart {
+  entries: readonly TimeEntry[];
+  operations: OperationTotal[];
+  materials: Material[];
+  minutes: number;
+  signatures: readonly Signature[];
+}
+
+export interface JobSheet {
+  /** Each entry is in exactly one part. The part without a signature, if any, is the last. */
+  parts: JobSheetPart[];
+  /** Signatures that are named but not printed, because no part has exactly their entries. */
+  omittedSignatures: SignatureCoverage[];
+  /** The totals of all parts. */
+  materials: Material[];
+  minutes: number;
+}
+
+function sumEntryMaterials(entries: readonly TimeEntry[]): Material[] {
+  return sumMaterials(entries.flatMap(entry => entry.materials));
+}
+
+/** Lists the operations that were worked on, or all of them while there is no entry. */
+export function createJobSheetPart(
+  order: WorkOrder,
+  entries: readonly TimeEntry[],
+  signatures: readonly Signature[] = [],
+): JobSheetPart {
+  const entriesByOperation = groupBy(entries, entry => entry.operationId);
+  const operations = order.operations
+    .filter(({ id }) => entries.length === 0 || entriesByOperation.has(id))
+    .map(({ id, name }) => ({
+      id,
+      name,
+      minutes: sumDurationMinutes(entriesByOperation.get(id) ?? []),
+    }));
+  const materials = sumEntryMaterials(entries);
+  return { entries, operations, materials, minutes: sumDurationMinutes(entries), signatures };
+}
+
+/** Of signatures that overlap, the one that covers the most entries gets the part. */
+function selectDisjointEntrySets(coverages: readonly SignatureCoverage[]): Set<TimeEntry>[] {
+  const entrySets: Set<TimeEntry>[] = [];
+  coverages
+    .map(({ coveredEntries }) => coveredEntries)
+    .filter(entries => entries.length > 0)
+    .sort((left, right) => right.length - left.length)
+    .forEach(entries => {
+      if (!entrySets.some(entrySet => entries.some(entry => entrySet.has(entry)))) {
+        entrySets.push(new Set(entries));
+      }
+    });
+  return entrySets;
+}
+
+function coversExactly({ coveredEntries }: SignatureCoverage, entrySet: Set<TimeEntry>): boolean {
+  return (
+    coveredEntries.length === entrySet.size && coveredEntries.every(entry => entrySet.has(entry))
+  );
+}
+
+export function createJobSheet({ order, entries, signatures }: OrderRecords): JobSheet {
+  const coverages = signatures.map(signature => getSignatureCoverage(signature, entries));
+  const entrySets = selectDisjointEntrySets(coverages);
+  const signedParts = entrySets.map(entrySet => {
+    const matches = coverages.filter(coverage => coversExactly(coverage, entrySet));
+    const partSignatures = matches.map(({ signature }) => signature);
+    return createJobSheetPart(order, [...entrySet], partSignatures);
+  });
+  const printedSignatures = new Set(signedParts.flatMap(part => part.signatures));
+  const unsignedEntries = entries.filter(entry => !entrySets.some(set => set.has(entry)));
+  const hasUnsignedPart = unsignedEntries.length > 0 || signedParts.length === 0;
+  return {
+    parts: hasUnsignedPart
+      ? [...signedParts, createJobSheetPart(order, unsignedEntries)]
+      : signedParts,
+    omittedSignatures: coverages.filter(({ signature }) => !printedSignatures.has(signature)),
+    materials: sumEntryMaterials(entries),
+    minutes: sumDurationMinutes(entries),
+  };
+}

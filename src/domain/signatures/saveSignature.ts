@@ -1,0 +1,77 @@
+import { LIMITS } from '../../constants/limits';
+import type { Signature } from '../../types/signature';
+import type { TimeEntry } from '../../types/timeEntry';
+import { fail } from '../../utils/result';
+import { compareSignatures, createOrderAggregate, getOrder } from '../orders/orderAggregate';
+import { planChange, requireProfile, type Plan, type PlanContext } from '../plan';
+import { toLocalTimestamp } from '../time/timestamps';
+import { buildTimesFilePayload } from '../transfer/buildPayload';
+import { encodeFileText } from '../transfer/encodePayload';
+import { isUnsentSignature } from '../transfer/unsentChanges';
+import { parseInput } from '../validation/parseInput';
+import { signatureContentSchema } from './signatureSchema';
+import { toSignedEntry } from './signedEntry';
+
+export interface SignatureInput {
+  signerName: string;
+  path: string;
+  /** The entries that the customer saw, which can differ from the stored ones by now. */
+  shownEntries: readonly TimeEntry[];
+}
+
+export interface SignatureReference {
+  orderId: string;
+  signatureId: string;
+}
+
+export function planAddSignature(
+  context: PlanContext,
+  orderId: string,
+  { signerName, path, shownEntries }: SignatureInput,
+): Plan<Signature> {
+  const found = getOrder(context.data, orderId);
+  if (!found.ok) {
+    return found;
+  }
+  if (shownEntries.length === 0) {
+    return fail('signedEntriesRequired');
+  }
+  if (found.value.signatures.length >= LIMITS.maxSignatureCount) {
+    return fail('tooManySignatures');
+  }
+  const content = parseInput(signatureContentSchema, {
+    id: context.createId(),
+    signerName,
+    signedAt: toLocalTimestamp(context.epochMs, context.timeZone),
+    path,
+    signedEntries: shownEntries.map(toSignedEntry),
+  });
+  if (!content.ok) {
+    return content;
+  }
+  const signature = { ...content.value, isImported: false, sentAt: null };
+  const signatures = [...found.value.signatures, signature].sort(compareSignatures);
+  const updated = createOrderAggregate({ ...found.value, signatures });
+  // Every times file repeats all signatures, so one too many would keep the hours from the office.
+  const timesFile = encodeFileText(buildTimesFilePayload(updated, requireProfile(context.data)));
+  return timesFile.ok
+    ? planChange({ savedOrders: [updated] }, signature)
+    : fail('signatureExceedsTimesFile');
+}
+
+/** A times file cannot withdraw a signature, so only one that no other device has is removable. */
+export function planRemoveSignature(
+  { data }: PlanContext,
+  { orderId, signatureId }: SignatureReference,
+): Plan {
+  const found = getOrder(data, orderId);
+  if (!found.ok) {
+    return found;
+  }
+  const signature = found.value.signatures.find(({ id }) => id === signatureId);
+  if (signature && !isUnsentSignature(signature)) {
+    return fail('signatureAlreadySent');
+  }
+  const signatures = found.value.signatures.filter(other => other !== signature);
+  return planChange({ savedOrders: [createOrderAggregate({ ...found.value, signatures })] });
+}
