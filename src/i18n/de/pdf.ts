@@ -1,3 +1,47 @@
 import type { pdf as english } from '../en/pdf';
 
-export const pdf: typeof english = {};
+export const pdf: typeof english = {
+  jobSheet: 'Arbeitsnachweis',
+  timesheet: 'Stundenzettel',
+  order: 'Auftrag',
+  customer: 'Kunde',
+  site: 'Einsatzort',
+  selection: 'Auswahl',
+  createdOn: 'Erstellt am {{date}}',
+  operations: 'Ausgeführte Arbeiten',
+  plannedOperations: 'Geplante Arbeiten',
+  entries: 'Zeiteinträge',
+  materials: 'Material',
+  allMaterials: 'Material insgesamt',
+  hoursByEmployee: 'Stunden nach Mitarbeiter',
+  totalHours: 'Stunden gesamt',
+  orderTotal: 'Gesamter Auftrag',
+  orderSubtotal: 'Summe {{number}}',
+  signedPart: 'Teil {{position}}: unterschrieben',
+  unsignedPart: 'Teil {{position}}: nicht unterschrieben',
+  confirmation: 'Arbeiten, Stunden und Material bestätigt: {{entries}}, {{hours}}',
+  signatureLine: 'Datum, Name und Unterschrift des Kunden',
+  notSigned: 'Noch nicht unterschrieben',
+  changedSignature:
+    'Nach Unterschrift geändert: {{name}} hat am {{time}} andere Angaben unterschrieben. Diese Unterschrift wird nicht gedruckt.',
+  overlappingSignature:
+    '{{name}} hat am {{time}} für {{hours}} dieser Stunden unterschrieben. Diese Unterschrift wird nicht gedruckt, damit kein Eintrag doppelt erscheint.',
+  columns: {
+    date: 'Datum',
+    operation: 'Arbeitsgang',
+    employee: 'Mitarbeiter',
+    time: 'Zeit',
+    break: 'Pause',
+    hours: 'Stunden',
+    material: 'Material',
+    quantity: 'Menge',
+  },
+  share: 'Teilen',
+  email: 'E-Mail',
+  mailSubject: 'Arbeitsnachweis {{number}}: {{title}}',
+  mailBody:
+    'Guten Tag,\n\nim Anhang finden Sie den Arbeitsnachweis für „{{title}}“.\n\nMit freundlichen Grüßen\n{{sender}}',
+  noLetterheadTitle: 'Noch kein Briefkopf',
+  noLetterheadMessage:
+    'Tragen Sie Firmenname und Kontaktzeile ein. Sie stehen dann auf jedem Arbeitsnachweis.',
+};

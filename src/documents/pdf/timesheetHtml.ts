@@ -1,0 +1,76 @@
+import { sumDurationMinutes } from '../../domain/entries/entryState';
+import type { Letterhead } from '../../domain/orders/letterhead';
+import type { WorkOrder } from '../../types/order';
+import { groupBy } from '../../utils/collections';
+import { normalizeName } from '../../utils/text';
+import { formatReportTotal } from '../decimalHours';
+import { sumRowMinutes, type ReportRow } from '../reportRows';
+import { html, type Html } from './html';
+import { renderPage } from './page';
+import type { PdfContext } from './pdfContext';
+import { renderAmountTable, renderEntryTable, renderTotal } from './tables';
+
+export interface Timesheet {
+  /** The heading, such as the period. It also names the file. */
+  title: string;
+  /** Empty when no filter applies. */
+  filterDescription: string;
+  rows: readonly ReportRow[];
+  includesNotes: boolean;
+}
+
+function renderOrder(
+  order: WorkOrder,
+  rows: readonly ReportRow[],
+  timesheet: Timesheet,
+  context: PdfContext,
+): Html {
+  const { t, formatters } = context;
+  const entries = rows.map(({ entry }) => entry);
+  return html`<h3>
+      ${order.number} ${order.title} <span class="secondary">· ${order.customerName}</span>
+    </h3>
+    ${renderEntryTable({ order, entries }, timesheet, context)}
+    <p class="subtotal number">
+      ${t('pdf.orderSubtotal', { number: order.number })}
+      <strong>${formatters.formatHours(sumDurationMinutes(entries))}</strong>
+    </p>`;
+}
+
+function renderEmployeeTotals(rows: readonly ReportRow[], { t, formatters }: PdfContext) {
+  const rowsByEmployee = groupBy(rows, ({ entry }) => normalizeName(entry.employeeName));
+  return renderAmountTable(
+    t('pdf.hoursByEmployee'),
+    { name: t('pdf.columns.employee'), amount: t('pdf.columns.hours') },
+    [...rowsByEmployee.values()].map(employeeRows => ({
+      name: employeeRows[0]?.entry.employeeName ?? '',
+      amount: formatters.formatHours(sumRowMinutes(employeeRows)),
+    })),
+  );
+}
+
+export function buildTimesheetHtml(
+  timesheet: Timesheet,
+  letterhead: Letterhead,
+  context: PdfContext,
+): string {
+  const { t } = context;
+  const { title, filterDescription, rows } = timesheet;
+  const total = formatReportTotal(sumRowMinutes(rows), context);
+  const orders = [...groupBy(rows, ({ order }) => order)].map(([order, orderRows]) =>
+    renderOrder(order, orderRows, timesheet, context),
+  );
+  const page = {
+    letterhead,
+    name: t('pdf.timesheet'),
+    title,
+    facts: [
+      { label: t('pdf.selection'), value: filterDescription },
+      { label: t('pdf.entries'), value: t('common.entryCount', { count: rows.length }) },
+      { label: t('pdf.totalHours'), value: total },
+    ],
+    content: html`${orders} ${renderEmployeeTotals(rows, context)}
+    ${renderTotal(t('pdf.totalHours'), total)}`,
+  };
+  return renderPage(page, context);
+}
