@@ -1,3 +1,102 @@
 import type { scan as english } from '../en/scan';
 
-export const scan: typeof english = {};
+export const scan: typeof english = {
+  title: 'Scannen oder importieren',
+  chooseFile: 'Datei wählen',
+  aimHint: 'Richten Sie die Kamera auf den Code am anderen Handy',
+  scanAgain: 'Erneut scannen',
+  scanCode: 'Code scannen',
+  turnTorchOn: 'Licht einschalten',
+  turnTorchOff: 'Licht ausschalten',
+  camera: {
+    off: {
+      title: 'Datei importieren',
+      message: 'Wählen Sie eine oder mehrere .whorder-Dateien mit Aufträgen oder Zeiten.',
+    },
+    asking: {
+      title: 'Kamera erlauben',
+      message: 'Craftslip liest mit der Kamera nur Codes und speichert kein Bild.',
+    },
+    denied: {
+      title: 'Kein Zugriff auf die Kamera',
+      message:
+        'Zum Lesen eines Codes braucht Craftslip die Kamera. Erlauben Sie sie in den Einstellungen, oder importieren Sie eine Datei.',
+    },
+    unavailable: {
+      title: 'Keine Kamera verfügbar',
+      message:
+        'Dieses Handy hat keine Kamera, oder eine andere App nutzt sie. Sie können stattdessen eine Datei importieren.',
+    },
+  },
+  import: 'Importieren',
+  update: 'Aktualisieren',
+  showMore: 'Mehr anzeigen (noch {{count}})',
+  fileCount_one: '{{count}} Datei',
+  fileCount_other: '{{count}} Dateien',
+  acceptedFileCount: 'Importierbar: {{acceptedCount}} von {{fileCount}}',
+  refusal: {
+    title: 'Nichts zu importieren',
+    notAWorkOrderHint: 'Craftslip liest eigene Codes und .whorder-Dateien.',
+    unknownOrder: '{{orderNumber}} {{title}} · {{duration}} h',
+    unchanged: 'Daraus wurde nichts importiert.',
+  },
+  order: {
+    newOrder: 'Neuer Auftrag · {{number}}',
+    knownOrder: 'Schon auf diesem Handy · {{number}}',
+    due: 'fällig {{date}}',
+    olderTitle: 'Dieser Stand ist älter',
+    olderMessage:
+      'Ihr Handy hat einen neueren Stand des Auftrags. Aktualisieren würde ihn ersetzen.',
+    noChanges: 'Es gibt keinen Unterschied zum Auftrag auf diesem Handy.',
+    changes: 'Das ändert sich',
+    empty: '(leer)',
+    added: 'Neu',
+    changed: 'Geändert',
+    removed: 'Entfällt',
+    kept: 'Bleibt',
+    keptReason: 'Nicht mehr im Auftrag, aber es ist Zeit darauf erfasst',
+    descriptionChanged: 'Neue Beschreibung',
+    keepsEntries: 'Der Status und Ihre Zeiteinträge bleiben unverändert.',
+  },
+  times: {
+    heading: 'Zeiten · {{number}}',
+    headingWithSender: 'Zeiten von {{name}} · {{number}}',
+    newEntryCount_one: '{{count}} neuer Eintrag',
+    newEntryCount_other: '{{count}} neue Einträge',
+    presentEntryCount_one: '{{count}} Eintrag ist schon auf diesem Handy.',
+    presentEntryCount_other: '{{count}} Einträge sind schon auf diesem Handy.',
+    correctionCount_one: '{{count}} Korrektur',
+    correctionCount_other: '{{count}} Korrekturen',
+    nothingNew: 'Es gibt keine neuen Einträge.',
+    overlaps: 'Überschneidung',
+    overlapCount_one: '{{count}} Eintrag überschneidet sich mit einem anderen derselben Person.',
+    overlapCount_other: '{{count}} Einträge überschneiden sich mit anderen derselben Person.',
+    deleted: 'gelöscht',
+    adjustment: 'Schon abgerechnet: Ausgleich von {{duration}} h',
+    signedBy: 'Unterschrieben von {{name}}',
+    finished: '{{name}} ist mit {{number}} fertig.',
+    finishedUnnamed: 'Die Arbeit an {{number}} ist als fertig gemeldet.',
+    preview: {
+      reopened: '{{number}} wird wieder geöffnet, weil sich die Stunden ändern.',
+      markedDone: 'Der Auftrag wird als erledigt markiert.',
+    },
+    result: {
+      reopened: '{{number}} wurde wieder geöffnet, weil sich die Stunden geändert haben.',
+      markedDone: 'Der Auftrag ist jetzt erledigt.',
+    },
+  },
+  result: {
+    entries: '{{addedCount}} hinzugefügt, {{presentCount}} schon vorhanden',
+    correctedCount: '{{count}} korrigiert',
+    deletedCount: '{{count}} gelöscht',
+    signatureCount_one: '{{count}} Unterschrift',
+    signatureCount_other: '{{count}} Unterschriften',
+    newOrderCount_one: '{{count}} Auftrag importiert',
+    newOrderCount_other: '{{count}} Aufträge importiert',
+    updatedOrderCount_one: '{{count}} Auftrag aktualisiert',
+    updatedOrderCount_other: '{{count}} Aufträge aktualisiert',
+    orderImported: 'Auftrag importiert',
+    orderUpdated: 'Auftrag aktualisiert',
+    heading: 'Import abgeschlossen',
+  },
+};

@@ -1,1 +1,33 @@
-export const handOut = {};
+export const handOut = {
+  title: 'Hand out',
+  numberForAssignee: '{{number}} · for {{name}}',
+  codeLabel: 'QR code of {{number}}',
+  drawing: 'Drawing the code',
+  tooLarge: 'Too large for QR, use e-mail',
+  tooLargeHint: 'This order holds more text than a code can. An e-mail carries all of it.',
+  scanHint: 'On the employee’s phone, open Craftslip and tap the scan button.',
+  scanHintForAssignee: 'On {{name}}’s phone, open Craftslip and tap the scan button.',
+  mailOrder: 'E-mail order',
+  sentQuestion: {
+    title: 'Did you send it?',
+    yes: 'Yes',
+    no: 'Not yet',
+  },
+  sentMessage: 'Craftslip cannot see into your mail app. With Yes, the order counts as handed out.',
+  handedOut: '{{number}} handed out',
+  fields: {
+    number: 'Number',
+    title: 'Title',
+    customerName: 'Customer',
+    customerPhone: 'Phone',
+    siteAddress: 'Site',
+    dueDate: 'Due',
+    notes: 'Notes',
+    assigneeName: 'Assigned to',
+  },
+  mail: {
+    subject: 'Work order {{number}}: {{title}}',
+    operations: 'Operations:',
+    instruction: 'To load this order, open the attached file with Craftslip.',
+  },
+};

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatMinutes } from '../../domain/time/durationText';
+import { spacing } from '../../theme/metrics';
+import type { OrderAggregate } from '../../types/order';
+import { Card } from '../ui/Card';
+import { StatusPill } from '../ui/StatusPill';
+import { Text } from '../ui/Text';
+import { CodeArea } from './CodeArea';
+
+interface HandOutCardProps {
+  aggregate: OrderAggregate;
+  codeText: string | null;
+  onCodeShown(): void;
+}
+
+export function HandOutCard({ aggregate, codeText, onCodeShown }: HandOutCardProps) {
+  const { t } = useTranslation();
+  const { number, title, assigneeName, operations, status } = aggregate.order;
+  const { plannedMinutes } = aggregate.summary;
+  const figures = [
+    t('common.operationCount', { count: operations.length }),
+    plannedMinutes && t('common.plannedHours', { duration: formatMinutes(plannedMinutes) }),
+  ];
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.centered}>
+        <Text variant="label" isCentered>
+          {assigneeName ? t('handOut.numberForAssignee', { number, name: assigneeName }) : number}
+        </Text>
+        <Text variant="title" isCentered>
+          {title}
+        </Text>
+        <Text variant="caption" isCentered>
+          {figures.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <CodeArea
+        text={codeText}
+        label={t('handOut.codeLabel', { number })}
+        tooLargeHint={t('handOut.tooLargeHint')}
+        onShown={onCodeShown}
+      />
+      <View style={styles.centered}>
+        <StatusPill status={status} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, paddingHorizontal: 0, paddingVertical: 20 },
+  centered: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+/** For a component that mounts in response to the user, and therefore in the foreground. */
+export function useIsAppActive(): boolean {
+  const [isActive, setIsActive] = useState(true);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state =>
+      setIsActive(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return isActive;
+}

@@ -1,0 +1,62 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ImportReport, ImportSource } from '../../../domain/transfer/importFiles';
+import { summarizeImport } from '../../../domain/transfer/importSummary';
+import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useRunAction } from '../../../hooks/useRunAction';
+import { importSources, previewImport } from '../../../store/transfer/transferThunks';
+import { ImportPreviewSheet } from './ImportPreviewSheet';
+import { ImportResultSheet } from './ImportResultSheet';
+
+interface ImportSheetProps {
+  /** Read once. Give the sheet a new `key` for other sources. */
+  sources: readonly ImportSource[];
+  onCancel(): void;
+  /** Called after the user has seen the result. */
+  onImported(orderIds: string[]): void;
+}
+
+/** Leads from the preview of `sources` through their import to its result. */
+export function ImportSheet({ sources, onCancel, onImported }: ImportSheetProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const { showError, showSnackbar } = useFeedback();
+  const [preview, setPreview] = useState<ImportReport | null>(null);
+  const [result, setResult] = useState<ImportReport | null>(null);
+
+  const loadPreview = useEffectEvent(() => {
+    const report = dispatch(previewImport(sources));
+    if (report.ok) {
+      setPreview(report.value);
+    } else {
+      showError(report.error);
+      onCancel();
+    }
+  });
+  useEffect(() => loadPreview(), []);
+
+  async function handleImport() {
+    const imported = await runAction(dispatch(importSources(sources)));
+    if (!imported.ok) {
+      return;
+    }
+    const { orderIds, newOrderCount, updatedOrderCount } = summarizeImport(imported.value);
+    const isSingleOrder = sources.length === 1 && newOrderCount + updatedOrderCount === 1;
+    if (isSingleOrder) {
+      showSnackbar(t(newOrderCount > 0 ? 'scan.result.orderImported' : 'scan.result.orderUpdated'));
+      onImported(orderIds);
+    } else {
+      setResult(imported.value);
+    }
+  }
+
+  if (result) {
+    const { orderIds } = summarizeImport(result);
+    return <ImportResultSheet report={result} onClose={() => onImported(orderIds)} />;
+  }
+  return (
+    preview && <ImportPreviewSheet report={preview} onImport={handleImport} onCancel={onCancel} />
+  );
+}

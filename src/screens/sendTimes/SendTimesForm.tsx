@@ -1,0 +1,123 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { RecipientField } from '../../components/sendTimes/RecipientField';
+import { SendTimesNotices } from '../../components/sendTimes/SendTimesNotices';
+import { TimesAttachmentList } from '../../components/sendTimes/TimesAttachmentList';
+import { TimesMailPreview } from '../../components/sendTimes/TimesMailPreview';
+import { TimesSummaryCard } from '../../components/sendTimes/TimesSummaryCard';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
+import { Screen } from '../../components/ui/layout/Screen';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { SwitchRow } from '../../components/ui/Switch';
+import type { TimesFormat } from '../../documents/timesMail';
+import { optionalEmailSchema } from '../../domain/profile/profileSchemas';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useRunAction } from '../../hooks/useRunAction';
+import { useTimesMail } from '../../hooks/useTimesMail';
+import { describeError } from '../../i18n/describeError';
+import { openTimesMail } from '../../store/transfer/mailThunks';
+import type { OrderAggregate } from '../../types/order';
+import type { Profile } from '../../types/profile';
+import { TimesCodeSheet } from '../modals/sendTimes/TimesCodeSheet';
+import type { TimesDraft } from '../modals/sendTimes/TimesSentSheet';
+
+const FORMATS: TimesFormat[] = ['text', 'table', 'both'];
+const recipientFormSchema = v.object({ recipient: optionalEmailSchema });
+
+interface SendTimesFormProps {
+  orders: readonly OrderAggregate[];
+  deferredOrderCount: number;
+  profile: Profile;
+  onDraftShown(draft: TimesDraft): void;
+}
+
+export function SendTimesForm({
+  orders,
+  deferredOrderCount,
+  profile,
+  onDraftShown,
+}: SendTimesFormProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const [format, setFormat] = useState<TimesFormat>('both');
+  const [includesSent, setIncludesSent] = useState(false);
+  const [isCodeVisible, setIsCodeVisible] = useState(false);
+  const { context, report, mail } = useTimesMail(orders, profile, { format, includesSent });
+  const { control, handleSubmit } = useForm({
+    defaultValues: { recipient: profile.reportEmail },
+    resolver: valibotResolver(recipientFormSchema),
+  });
+  const singleOrder = orders.length === 1 ? orders[0] : undefined;
+  const hasSentEntries = orders.some(({ entries }) => entries.some(({ sentAt }) => sentAt));
+
+  const sendMail = handleSubmit(async ({ recipient }) => {
+    if (mail.ok && (await runAction(dispatch(openTimesMail(mail.value, recipient)))).ok) {
+      onDraftShown({ channel: 'mail', payloads: mail.value.payloads });
+    }
+  });
+
+  return (
+    <Screen
+      title={t('sendTimes.title')}
+      footer={
+        <ButtonRow>
+          {singleOrder && (
+            <Button
+              label={t('sendTimes.showCode')}
+              icon="qrcode"
+              variant="outline"
+              onPress={() => setIsCodeVisible(true)}
+            />
+          )}
+          <Button
+            label={t('sendTimes.sendMail')}
+            icon="send"
+            isDisabled={!mail.ok}
+            onPress={sendMail}
+          />
+        </ButtonRow>
+      }
+    >
+      <TimesSummaryCard orders={orders} rows={report.rows} />
+      <SendTimesNotices orders={orders} deferredOrderCount={deferredOrderCount} />
+      {!mail.ok && <Banner tone="error" message={describeError(t, mail.error)} />}
+      <SegmentedControl
+        label={t('sendTimes.format')}
+        options={FORMATS.map(value => ({ value, label: t(`sendTimes.formats.${value}`) }))}
+        value={format}
+        onChange={setFormat}
+      />
+      <RecipientField control={control} />
+      {hasSentEntries && (
+        <RowGroup>
+          <SwitchRow
+            label={t('sendTimes.includeSent')}
+            value={includesSent}
+            onChange={setIncludesSent}
+          />
+        </RowGroup>
+      )}
+      <SectionHeader title={t('sendTimes.preview')} />
+      <TimesMailPreview report={report} format={format} context={context} />
+      {mail.ok && <TimesAttachmentList attachments={mail.value.attachments} />}
+      {isCodeVisible && singleOrder && (
+        <TimesCodeSheet
+          aggregate={singleOrder}
+          profile={profile}
+          includesSent={includesSent}
+          onSendMail={sendMail}
+          onCodeShown={payload => onDraftShown({ channel: 'code', payloads: [payload] })}
+          onClose={() => setIsCodeVisible(false)}
+        />
+      )}
+    </Screen>
+  );
+}
