@@ -16,6 +16,7 @@ const UNTRANSPILED_PACKAGES = [
 
 /** Directories whose code does not import React Native, so one run covers both platforms. */
 const CORE_DIRECTORIES = [
+  '<rootDir>/dev/',
   '<rootDir>/src/documents/',
   '<rootDir>/src/domain/',
   '<rootDir>/src/repository/',

@@ -38,7 +38,9 @@ export default defineConfig({
   define: { global: 'globalThis', __DEV__: 'true' },
   oxc: { jsx: { runtime: 'automatic' } },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
+  build: { rolldownOptions: { input: [toPath('index.html'), toPath('phone.html')] } },
   optimizeDeps: {
+    entries: ['*.html'],
     rolldownOptions: { plugins: [transpilePackages], resolve: { extensions: EXTENSIONS } },
   },
 });

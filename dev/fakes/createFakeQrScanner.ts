@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ComponentType } from 'react';
+import { createElement, useEffect, useEffectEvent, type ComponentType } from 'react';
 import type { CameraPermission, CameraViewProps, QrScanner } from '../../src/services/QrScanner';
 import { createEmitter } from './createEmitter';
 
@@ -81,7 +81,7 @@ export function createFakeQrScanner({
       isTorchRequested = isTorchOn;
     }, [isTorchOn]);
 
-    return Picture ? <Picture isTorchOn={isTorchOn} /> : null;
+    return Picture ? createElement(Picture, { isTorchOn }) : null;
   }
 
   return {

@@ -1,0 +1,3 @@
+export function CameraPicture({ isTorchOn }: { isTorchOn: boolean }) {
+  return <div className="camera-picture" data-torch={isTorchOn} />;
+}

@@ -1,0 +1,3 @@
+import { createPhone } from './createPhone';
+
+window.createPhone = createPhone;

@@ -1,0 +1,42 @@
+import type { SyntheticEvent } from 'react';
+import type { Role } from '../../src/types/profile';
+import { LOCALE_SETTINGS } from '../fakes/createFakeDeviceLocale';
+import type { PreviewSettings } from './previewSettings';
+import { PHONE_LABELS, type PreviewPhone, type World } from './world';
+
+interface PhoneFrameProps {
+  role: Role;
+  world: World;
+  settings: PreviewSettings;
+  isSelected: boolean;
+  onLoad(phone: PreviewPhone): void;
+}
+
+/** An iframe gives each phone its own window size and its own copy of the app's modules. */
+export function PhoneFrame({ role, world, settings, isSelected, onLoad }: PhoneFrameProps) {
+  const label = PHONE_LABELS[role];
+
+  function handleLoad({ currentTarget: { contentWindow } }: SyntheticEvent<HTMLIFrameElement>) {
+    if (!contentWindow) {
+      return;
+    }
+    const handle = contentWindow.createPhone({
+      locale: LOCALE_SETTINGS[settings.language],
+      services: {
+        clock: world.clock,
+        keyValueStore: world.storages[role],
+        logger: { errors: [], logError: console.error },
+      },
+    });
+    handle.setColorScheme(settings.colorScheme);
+    handle.startApp();
+    onLoad({ label, handle, screen: contentWindow.document });
+  }
+
+  return (
+    <section className="phone" data-selected={isSelected}>
+      <h2>{label} phone</h2>
+      <iframe title={`${label} phone`} src="./phone.html" onLoad={handleLoad} />
+    </section>
+  );
+}

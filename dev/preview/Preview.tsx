@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import type { Role } from '../../src/types/profile';
+import { LOCALE_SETTINGS } from '../fakes/createFakeDeviceLocale';
+import { Choice } from './panel/controls';
+import { PhoneSections } from './panel/PhoneSections';
+import { WorldSections } from './panel/WorldSections';
+import { PhoneFrame } from './PhoneFrame';
+import { writeSettings, type PreviewSettings } from './previewSettings';
+import { PHONE_LABELS, PHONE_ROLES, type PreviewPhone, type World } from './world';
+
+interface PreviewProps {
+  world: World;
+  initialSettings: PreviewSettings;
+}
+
+export function Preview({ world, initialSettings }: PreviewProps) {
+  const [settings, setSettings] = useState(initialSettings);
+  const [phones, setPhones] = useState<Partial<Record<Role, PreviewPhone>>>({});
+  const [selectedRole, setSelectedRole] = useState<Role>('office');
+  const [isPanelOpen, setPanelOpen] = useState(false);
+  const phone = phones[selectedRole];
+  const otherPhone = phones[selectedRole === 'office' ? 'employee' : 'office'];
+
+  function handleSettingsChange(nextSettings: PreviewSettings) {
+    Object.values(phones).forEach(({ handle }) => {
+      handle.setColorScheme(nextSettings.colorScheme);
+      if (nextSettings.language !== settings.language) {
+        // A phone restarts its apps when its language changes.
+        handle.services.deviceLocale.setSettings(LOCALE_SETTINGS[nextSettings.language]);
+        handle.startApp();
+      }
+    });
+    writeSettings(nextSettings);
+    setSettings(nextSettings);
+  }
+
+  return (
+    <main className="preview" data-color-scheme={settings.colorScheme}>
+      {PHONE_ROLES.map(role => (
+        <PhoneFrame
+          key={role}
+          role={role}
+          world={world}
+          settings={settings}
+          isSelected={role === selectedRole}
+          onLoad={loadedPhone => setPhones(current => ({ ...current, [role]: loadedPhone }))}
+        />
+      ))}
+      <button className="panel-toggle" onClick={() => setPanelOpen(!isPanelOpen)}>
+        {isPanelOpen ? 'Close panel' : 'Panel'}
+      </button>
+      <aside className="panel" data-open={isPanelOpen}>
+        <h1>Craftslip preview</h1>
+        <Choice
+          label="Phone"
+          labels={PHONE_LABELS}
+          value={selectedRole}
+          onChange={setSelectedRole}
+        />
+        {phone && otherPhone && (
+          <PhoneSections key={selectedRole} phone={phone} otherPhone={otherPhone} />
+        )}
+        <WorldSections world={world} settings={settings} onSettingsChange={handleSettingsChange} />
+      </aside>
+    </main>
+  );
+}

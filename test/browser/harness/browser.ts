@@ -1,0 +1,56 @@
+import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
+import { DEFAULT_TIME_ZONE } from '../../../dev/fakes/createFakeClock';
+import { findChromium } from './findChromium';
+
+const ACTION_TIMEOUT_MS = 20_000;
+
+const LAUNCH_ARGUMENTS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-gpu',
+  '--disable-quic',
+  '--disable-sync',
+  '--no-first-run',
+];
+
+/** A browser has no native animation driver, so this warning says nothing about the app. */
+const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
+
+let browserLaunch: Promise<Browser> | null = null;
+const consoleProblems: string[] = [];
+
+/** Opens a blank page in a browser context of its own, which shares no storage with others. */
+export async function openPage(options: BrowserContextOptions): Promise<Page> {
+  browserLaunch ??= chromium.launch({ executablePath: findChromium(), args: LAUNCH_ARGUMENTS });
+  const browser = await browserLaunch;
+  const page = await browser.newPage({
+    baseURL: process.env.PREVIEW_URL,
+    timezoneId: DEFAULT_TIME_ZONE,
+    ...options,
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.on('pageerror', error => consoleProblems.push(error.stack ?? error.message));
+  page.on('console', message => {
+    const isProblem = message.type() === 'error' || message.type() === 'warning';
+    if (isProblem && !message.text().startsWith(NATIVE_DRIVER_WARNING)) {
+      consoleProblems.push(message.text());
+    }
+  });
+  return page;
+}
+
+/** Returns and forgets the warnings and errors of all pages. Any that remain fail the test. */
+export function takeConsoleProblems(): string[] {
+  return consoleProblems.splice(0);
+}
+
+export async function closePages(): Promise<void> {
+  const browser = await browserLaunch;
+  await Promise.all(browser?.contexts().map(context => context.close()) ?? []);
+}
+
+export async function closeBrowser(): Promise<void> {
+  const browser = await browserLaunch;
+  browserLaunch = null;
+  await browser?.close();
+}
