@@ -59,8 +59,8 @@ function renderPart(order: WorkOrder, part: JobSheetPart, context: PdfContext): 
     entries.length > 0 &&
     html`<h3>${t('pdf.entries')}</h3>
       ${renderEntryTable({ order, entries }, { includesNotes: true }, context)}`;
-  return html`${operationTable} ${entryTable}
-    ${renderMaterialTable(t('pdf.materials'), part.materials, context)}
+  return html`${operationTable} ${renderMaterialTable(t('pdf.materials'), part.materials, context)}
+    ${entryTable}
     <div class="unbroken">
       ${renderTotal(t('pdf.totalHours'), formatReportTotal(part.minutes, context))}
       ${renderSignatures(part, context)}

@@ -1,10 +1,9 @@
 import { sumDurationMinutes } from '../../domain/entries/entryState';
+import { sumByEmployee } from '../../domain/hours/subtotals';
 import type { Letterhead } from '../../domain/orders/letterhead';
-import type { WorkOrder } from '../../types/order';
 import { groupBy } from '../../utils/collections';
-import { normalizeName } from '../../utils/text';
 import { formatReportTotal } from '../decimalHours';
-import { sumRowMinutes, type ReportRow } from '../reportRows';
+import { sumRowMinutes, type OrderEntries, type ReportRow } from '../reportRows';
 import { html, type Html } from './html';
 import { renderPage } from './page';
 import type { PdfContext } from './pdfContext';
@@ -20,13 +19,11 @@ export interface Timesheet {
 }
 
 function renderOrder(
-  order: WorkOrder,
-  rows: readonly ReportRow[],
+  { order, entries }: OrderEntries,
   timesheet: Timesheet,
   context: PdfContext,
 ): Html {
   const { t, formatters } = context;
-  const entries = rows.map(({ entry }) => entry);
   return html`<h3>
       ${order.number} ${order.title} <span class="secondary">· ${order.customerName}</span>
     </h3>
@@ -37,14 +34,13 @@ function renderOrder(
     </p>`;
 }
 
-function renderEmployeeTotals(rows: readonly ReportRow[], { t, formatters }: PdfContext) {
-  const rowsByEmployee = groupBy(rows, ({ entry }) => normalizeName(entry.employeeName));
+function renderEmployeeTotals(orders: readonly OrderEntries[], { t, formatters }: PdfContext) {
   return renderAmountTable(
     t('pdf.hoursByEmployee'),
     { name: t('pdf.columns.employee'), amount: t('pdf.columns.hours') },
-    [...rowsByEmployee.values()].map(employeeRows => ({
-      name: employeeRows[0]?.entry.employeeName ?? '',
-      amount: formatters.formatHours(sumRowMinutes(employeeRows)),
+    sumByEmployee(orders).map(({ name, minutes }) => ({
+      name,
+      amount: formatters.formatHours(minutes),
     })),
   );
 }
@@ -57,9 +53,11 @@ export function buildTimesheetHtml(
   const { t } = context;
   const { title, filterDescription, rows } = timesheet;
   const total = formatReportTotal(sumRowMinutes(rows), context);
-  const orders = [...groupBy(rows, ({ order }) => order)].map(([order, orderRows]) =>
-    renderOrder(order, orderRows, timesheet, context),
-  );
+  const orders = [...groupBy(rows, ({ order }) => order)].map(([order, orderRows]) => ({
+    order,
+    entries: orderRows.map(({ entry }) => entry),
+  }));
+  const orderSections = orders.map(orderEntries => renderOrder(orderEntries, timesheet, context));
   const page = {
     letterhead,
     name: t('pdf.timesheet'),
@@ -69,7 +67,7 @@ export function buildTimesheetHtml(
       { label: t('pdf.entries'), value: t('common.entryCount', { count: rows.length }) },
       { label: t('pdf.totalHours'), value: total },
     ],
-    content: html`${orders} ${renderEmployeeTotals(rows, context)}
+    content: html`${orderSections} ${renderEmployeeTotals(orders, context)}
     ${renderTotal(t('pdf.totalHours'), total)}`,
   };
   return renderPage(page, context);

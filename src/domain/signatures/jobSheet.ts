@@ -1,21 +1,14 @@
 import type { OrderRecords, WorkOrder } from '../../types/order';
 import type { Signature } from '../../types/signature';
 import type { Material, TimeEntry } from '../../types/timeEntry';
-import { groupBy } from '../../utils/collections';
 import { sumDurationMinutes } from '../entries/entryState';
-import { sumMaterials } from '../entries/materials';
+import { sumByOperation, sumOrderMaterials } from '../hours/subtotals';
 import { getSignatureCoverage, type SignatureCoverage } from './signatureCoverage';
-
-export interface OperationTotal {
-  id: string;
-  name: string;
-  minutes: number;
-}
 
 /** Entries with their totals, and the signatures that cover exactly these entries. */
 export interface JobSheetPart {
   entries: readonly TimeEntry[];
-  operations: OperationTotal[];
+  operations: { name: string; minutes: number }[];
   materials: Material[];
   minutes: number;
   signatures: readonly Signature[];
@@ -31,25 +24,17 @@ export interface JobSheet {
   minutes: number;
 }
 
-function sumEntryMaterials(entries: readonly TimeEntry[]): Material[] {
-  return sumMaterials(entries.flatMap(entry => entry.materials));
-}
-
 /** Lists the operations that were worked on, or all of them while there is no entry. */
 export function createJobSheetPart(
   order: WorkOrder,
   entries: readonly TimeEntry[],
   signatures: readonly Signature[] = [],
 ): JobSheetPart {
-  const entriesByOperation = groupBy(entries, entry => entry.operationId);
-  const operations = order.operations
-    .filter(({ id }) => entries.length === 0 || entriesByOperation.has(id))
-    .map(({ id, name }) => ({
-      id,
-      name,
-      minutes: sumDurationMinutes(entriesByOperation.get(id) ?? []),
-    }));
-  const materials = sumEntryMaterials(entries);
+  const operations =
+    entries.length > 0
+      ? sumByOperation({ order, entries })
+      : order.operations.map(({ name }) => ({ name, minutes: 0 }));
+  const materials = sumOrderMaterials([{ order, entries }]);
   return { entries, operations, materials, minutes: sumDurationMinutes(entries), signatures };
 }
 
@@ -90,7 +75,7 @@ export function createJobSheet({ order, entries, signatures }: OrderRecords): Jo
       ? [...signedParts, createJobSheetPart(order, unsignedEntries)]
       : signedParts,
     omittedSignatures: coverages.filter(({ signature }) => !printedSignatures.has(signature)),
-    materials: sumEntryMaterials(entries),
+    materials: sumOrderMaterials([{ order, entries }]),
     minutes: sumDurationMinutes(entries),
   };
 }

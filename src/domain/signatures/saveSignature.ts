@@ -1,4 +1,5 @@
 import { LIMITS } from '../../constants/limits';
+import type { AppError } from '../../types/result';
 import type { Signature } from '../../types/signature';
 import type { TimeEntry } from '../../types/timeEntry';
 import { fail } from '../../utils/result';
@@ -24,6 +25,17 @@ export interface SignatureReference {
   signatureId: string;
 }
 
+/** Returns the reason why an order with these records cannot be signed, or `null`. */
+export function findSigningError(
+  entries: readonly TimeEntry[],
+  signatures: readonly Signature[],
+): AppError | null {
+  if (entries.length === 0) {
+    return { code: 'signedEntriesRequired' };
+  }
+  return signatures.length >= LIMITS.maxSignatureCount ? { code: 'tooManySignatures' } : null;
+}
+
 export function planAddSignature(
   context: PlanContext,
   orderId: string,
@@ -33,11 +45,9 @@ export function planAddSignature(
   if (!found.ok) {
     return found;
   }
-  if (shownEntries.length === 0) {
-    return fail('signedEntriesRequired');
-  }
-  if (found.value.signatures.length >= LIMITS.maxSignatureCount) {
-    return fail('tooManySignatures');
+  const error = findSigningError(shownEntries, found.value.signatures);
+  if (error) {
+    return { ok: false, error };
   }
   const content = parseInput(signatureContentSchema, {
     id: context.createId(),

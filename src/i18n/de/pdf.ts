@@ -3,7 +3,6 @@ import type { pdf as english } from '../en/pdf';
 export const pdf: typeof english = {
   jobSheet: 'Arbeitsnachweis',
   timesheet: 'Stundenzettel',
-  order: 'Auftrag',
   customer: 'Kunde',
   site: 'Einsatzort',
   selection: 'Auswahl',
@@ -21,7 +20,6 @@ export const pdf: typeof english = {
   unsignedPart: 'Teil {{position}}: nicht unterschrieben',
   confirmation: 'Arbeiten, Stunden und Material bestätigt: {{entries}}, {{hours}}',
   signatureLine: 'Datum, Name und Unterschrift des Kunden',
-  notSigned: 'Noch nicht unterschrieben',
   changedSignature:
     'Nach Unterschrift geändert: {{name}} hat am {{time}} andere Angaben unterschrieben. Diese Unterschrift wird nicht gedruckt.',
   overlappingSignature:
@@ -36,7 +34,7 @@ export const pdf: typeof english = {
     material: 'Material',
     quantity: 'Menge',
   },
-  share: 'Teilen',
+  share: 'PDF teilen',
   email: 'E-Mail',
   mailSubject: 'Arbeitsnachweis {{number}}: {{title}}',
   mailBody:

@@ -2,7 +2,6 @@ import type { signature as english } from '../en/signature';
 
 export const signature: typeof english = {
   title: 'Kundenunterschrift',
-  reviewHint: 'Bitte prüfen Sie die Arbeiten, bevor Sie unterschreiben.',
   signerName: 'Name des Unterzeichners',
   continue: 'Weiter zur Unterschrift',
   signHere: 'Hier unterschreiben',
@@ -12,8 +11,7 @@ export const signature: typeof english = {
   clear: 'Löschen',
   save: 'Speichern',
   saved: 'Unterschrift gespeichert',
-  noEntriesTitle: 'Noch nichts zu unterschreiben',
-  limitTitle: 'Keine weitere Unterschrift möglich',
+  unavailableTitle: 'Unterschrift nicht möglich',
   timerTitle: 'Der Timer läuft noch',
   timerMessage:
     'Seine Zeit für {{operation}} ist nicht enthalten. Stoppen Sie zuerst den Timer, damit sie mitzählt.',

@@ -1,7 +1,6 @@
 export const pdf = {
   jobSheet: 'Job sheet',
   timesheet: 'Timesheet',
-  order: 'Order',
   customer: 'Customer',
   site: 'Site',
   selection: 'Selection',
@@ -19,7 +18,6 @@ export const pdf = {
   unsignedPart: 'Part {{position}}: not signed',
   confirmation: 'Work, hours and materials confirmed: {{entries}}, {{hours}}',
   signatureLine: 'Date, customer’s name and signature',
-  notSigned: 'Not signed yet',
   changedSignature:
     'Changed since signing: {{name}} signed other figures on {{time}}. That signature is not printed.',
   overlappingSignature:
@@ -34,7 +32,7 @@ export const pdf = {
     material: 'Material',
     quantity: 'Quantity',
   },
-  share: 'Share',
+  share: 'Share PDF',
   email: 'E-mail',
   mailSubject: 'Job sheet {{number}}: {{title}}',
   mailBody:

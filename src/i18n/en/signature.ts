@@ -1,6 +1,5 @@
 export const signature = {
   title: 'Customer signature',
-  reviewHint: 'Please check the work below before you sign.',
   signerName: 'Name of the person who signs',
   continue: 'Continue to sign',
   signHere: 'Sign here',
@@ -10,8 +9,7 @@ export const signature = {
   clear: 'Clear',
   save: 'Save signature',
   saved: 'Signature saved',
-  noEntriesTitle: 'Nothing to sign yet',
-  limitTitle: 'No room for another signature',
+  unavailableTitle: 'This order cannot be signed',
   timerTitle: 'The timer is still running',
   timerMessage: 'Its time on {{operation}} is not included. Stop the timer first to include it.',
   sectionTitle_one: 'Signature',

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getLetterhead } from '../../../domain/orders/letterhead';
+import { createJobSheet } from '../../../domain/signatures/jobSheet';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useLocale } from '../../../hooks/useLocale';
+import type { OrderRecords } from '../../../types/order';
+import type { Profile } from '../../../types/profile';
+import { Banner } from '../../ui/Banner';
+import { JobSheetHeading } from './JobSheetHeading';
+import { listJobSheetItems } from './jobSheetItems';
+import { JobSheetList } from './JobSheetList';
+import { RunningTimerNotice } from './RunningTimerNotice';
+
+export function JobSheetPreview({ records, profile }: { records: OrderRecords; profile: Profile }) {
+  const { t } = useTranslation();
+  const { language } = useLocale();
+  const formatters = useFormatters();
+  const navigation = useNavigation();
+  const sheet = useMemo(() => createJobSheet(records), [records]);
+  const items = useMemo(
+    () => listJobSheetItems(sheet, { t, language, formatters }),
+    [sheet, t, language, formatters],
+  );
+  const { order } = records;
+  const letterhead = getLetterhead(order, profile);
+
+  return (
+    <JobSheetList order={order} items={items}>
+      {letterhead.businessName === '' && letterhead.businessContact === '' && (
+        <Banner
+          tone="info"
+          title={t('pdf.noLetterheadTitle')}
+          message={t('pdf.noLetterheadMessage')}
+          action={{
+            label: t('common.openSettings'),
+            onPress: () => navigation.navigate('Settings'),
+          }}
+        />
+      )}
+      <RunningTimerNotice order={order} />
+      <JobSheetHeading
+        order={order}
+        letterhead={letterhead}
+        totalMinutes={sheet.parts.length === 1 ? sheet.minutes : null}
+      />
+    </JobSheetList>
+  );
+}
