@@ -8,6 +8,8 @@ import {
   localTimestampSchema,
 } from '../validation/schemas';
 
+export const REMINDER_REPEATS = ['none', 'daily', 'weekdays'] as const;
+
 const contentEntries = {
   title: createRequiredLineSchema(
     LIMITS.maxReminderTitleLength,
@@ -15,7 +17,7 @@ const contentEntries = {
     'reminderTitleTooLong',
   ),
   body: createMultilineSchema(LIMITS.maxReminderBodyLength, 'reminderBodyTooLong'),
-  repeat: v.picklist(['none', 'daily', 'weekdays']),
+  repeat: v.picklist(REMINDER_REPEATS),
   orderId: v.nullable(idSchema),
 };
 

@@ -1,1 +1,49 @@
-export const reminders = {};
+export const reminders = {
+  add: 'Add reminder',
+  emptyTitle: 'No reminders yet',
+  emptyMessage: 'Get a notification to send your times, pick up materials or call a customer back.',
+  repeats: { none: 'Once', daily: 'Daily', weekdays: 'Weekdays' },
+  states: {
+    off: 'Off',
+    past: 'Time has passed',
+    blocked: 'Off – notifications blocked',
+    limitReached: 'Off – limit reached',
+  },
+  next: 'Next: {{date}}',
+  days: { today: 'today', tomorrow: 'tomorrow' },
+  deleteNamed: 'Delete {{title}}',
+  deleted: 'Reminder deleted',
+  scheduled: 'Reminder set: {{when}}',
+  savedButOff: 'Reminder saved. {{state}}',
+  blocked: {
+    title: 'Notifications are blocked',
+    message: 'Your reminders are saved. They come back on as soon as you allow notifications.',
+  },
+  limitReached: {
+    title: 'Too many reminders',
+    message:
+      'This phone cannot hold any more. Turn one off to make room. A weekday reminder counts as five.',
+  },
+  inexact: {
+    title: 'Reminders may be late',
+    message: 'Without permission for alarms, this phone may deliver them up to an hour late.',
+    action: 'Allow alarms',
+  },
+  editor: {
+    newTitle: 'New reminder',
+    editTitle: 'Edit reminder',
+    title: 'Title',
+    titlePlaceholder: 'Pick up materials',
+    body: 'Message',
+    optional: 'Optional',
+    repeat: 'Repeat',
+    date: 'Date',
+    firstDate: 'Starts on',
+    time: 'Time',
+    order: 'Linked order',
+    orderHint: 'Tapping the notification opens this order.',
+    noOrder: 'No order',
+    save: 'Save reminder',
+    delete: 'Delete reminder',
+  },
+};

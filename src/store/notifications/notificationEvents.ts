@@ -1,6 +1,7 @@
+import type { NotificationDestination } from '../../types/notification';
 import type { AppThunk } from '../storeTypes';
 import { handleTimerAction } from './handleTimerAction';
-import { setNotificationDestination } from './notificationsSlice';
+import { selectNotificationDestination, setNotificationDestination } from './notificationsSlice';
 import { syncNotifications } from './syncNotifications';
 
 export function listenToNotifications(): AppThunk<void> {
@@ -25,5 +26,14 @@ export function listenToNotifications(): AppThunk<void> {
       await waitForStorage();
       await dispatch(handleTimerAction(press));
     });
+  };
+}
+
+/** Returns the waiting destination and clears it, so that it is shown once. */
+export function takeNotificationDestination(): AppThunk<NotificationDestination | null> {
+  return (dispatch, getState) => {
+    const destination = selectNotificationDestination(getState());
+    dispatch(setNotificationDestination(null));
+    return destination;
   };
 }
