@@ -19,7 +19,7 @@ export function SignatureReview({ records, profile }: { records: OrderRecords; p
   const { order, entries } = records;
   const part = useMemo(() => createJobSheetPart(order, entries), [order, entries]);
   const items = useMemo(
-    () => listPartItems(part, { t, language, formatters }),
+    () => listPartItems(part, t('pdf.totalHours'), { t, language, formatters }),
     [part, t, language, formatters],
   );
 

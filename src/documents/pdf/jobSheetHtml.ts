@@ -47,7 +47,12 @@ function renderSignatures(part: JobSheetPart, context: PdfContext): Html {
       </div>`;
 }
 
-function renderPart(order: WorkOrder, part: JobSheetPart, context: PdfContext): Html {
+function renderPart(
+  order: WorkOrder,
+  part: JobSheetPart,
+  totalLabel: string,
+  context: PdfContext,
+): Html {
   const { t, formatters } = context;
   const { entries } = part;
   const operationTable = renderAmountTable(
@@ -62,7 +67,7 @@ function renderPart(order: WorkOrder, part: JobSheetPart, context: PdfContext): 
   return html`${operationTable} ${renderMaterialTable(t('pdf.materials'), part.materials, context)}
     ${entryTable}
     <div class="unbroken">
-      ${renderTotal(t('pdf.totalHours'), formatReportTotal(part.minutes, context))}
+      ${renderTotal(totalLabel, formatReportTotal(part.minutes, context))}
       ${renderSignatures(part, context)}
     </div>`;
 }
@@ -71,12 +76,12 @@ function renderPart(order: WorkOrder, part: JobSheetPart, context: PdfContext): 
 function renderParts(order: WorkOrder, sheet: JobSheet, context: PdfContext): Html {
   const { t } = context;
   if (sheet.parts.length === 1) {
-    return html`${sheet.parts.map(part => renderPart(order, part, context))}`;
+    return html`${sheet.parts.map(part => renderPart(order, part, t('pdf.totalHours'), context))}`;
   }
   const parts = sheet.parts.map(
     (part, index) =>
       html`<h2>${formatPartTitle(part, index, context)}</h2>
-        ${renderPart(order, part, context)}`,
+        ${renderPart(order, part, t('pdf.partHours'), context)}`,
   );
   return html`${parts}
     <h2>${t('pdf.orderTotal')}</h2>

@@ -212,6 +212,7 @@ export function buildStylesheet(paperSize: PaperSize): Html {
       border-top: 0.75pt solid ${colors.heading};
     }
     .notice {
+      break-before: avoid;
       margin-top: 12pt;
       padding: 3pt 9pt;
       border-left: 2.5pt solid ${colors.warningAccent};

@@ -46,6 +46,10 @@ function decodeStroke(text: string): Point[] {
   });
 }
 
+export function decodePath(path: string): Point[][] {
+  return path.split('M').slice(1).map(decodeStroke);
+}
+
 /** Each point is the control point of a curve to the midpoint between it and the next one. */
 function smoothStroke(stroke: readonly Point[]): string {
   return stroke
@@ -63,5 +67,5 @@ function smoothStroke(stroke: readonly Point[]): string {
 
 /** Returns the path data to draw for a stored path. With round caps, a single point is a dot. */
 export function smoothPath(path: string): string {
-  return path.split('M').slice(1).map(decodeStroke).map(smoothStroke).join('');
+  return decodePath(path).map(smoothStroke).join('');
 }

@@ -14,6 +14,7 @@ export const pdf: typeof english = {
   allMaterials: 'Material insgesamt',
   hoursByEmployee: 'Stunden nach Mitarbeiter',
   totalHours: 'Stunden gesamt',
+  partHours: 'Stunden dieses Teils',
   orderTotal: 'Gesamter Auftrag',
   orderSubtotal: 'Summe {{number}}',
   signedPart: 'Teil {{position}}: unterschrieben',
@@ -23,7 +24,7 @@ export const pdf: typeof english = {
   changedSignature:
     'Nach Unterschrift geändert: {{name}} hat am {{time}} andere Angaben unterschrieben. Diese Unterschrift wird nicht gedruckt.',
   overlappingSignature:
-    '{{name}} hat am {{time}} für {{hours}} dieser Stunden unterschrieben. Diese Unterschrift wird nicht gedruckt, damit kein Eintrag doppelt erscheint.',
+    '{{name}} hat am {{time}} für {{hours}} dieses Auftrags unterschrieben. Diese Unterschrift wird nicht gedruckt, damit kein Eintrag doppelt erscheint.',
   columns: {
     date: 'Datum',
     operation: 'Arbeitsgang',

@@ -12,6 +12,7 @@ export const pdf = {
   allMaterials: 'All materials',
   hoursByEmployee: 'Hours by employee',
   totalHours: 'Total hours',
+  partHours: 'Hours of this part',
   orderTotal: 'Whole order',
   orderSubtotal: 'Total {{number}}',
   signedPart: 'Part {{position}}: signed',
@@ -21,7 +22,7 @@ export const pdf = {
   changedSignature:
     'Changed since signing: {{name}} signed other figures on {{time}}. That signature is not printed.',
   overlappingSignature:
-    '{{name}} signed for {{hours}} of these hours on {{time}}. That signature is not printed, so that no entry appears twice.',
+    '{{name}} signed for {{hours}} of this order on {{time}}. That signature is not printed, so that no entry appears twice.',
   columns: {
     date: 'Date',
     operation: 'Operation',

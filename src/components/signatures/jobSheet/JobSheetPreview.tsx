@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeOmittedSignature } from '../../../documents/pdf/sheetText';
 import { getLetterhead } from '../../../domain/orders/letterhead';
 import { createJobSheet } from '../../../domain/signatures/jobSheet';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -40,6 +41,13 @@ export function JobSheetPreview({ records, profile }: { records: OrderRecords; p
         />
       )}
       <RunningTimerNotice order={order} />
+      {sheet.omittedSignatures.map(coverage => (
+        <Banner
+          key={coverage.signature.id}
+          tone={coverage.state === 'changed' ? 'warning' : 'neutral'}
+          message={describeOmittedSignature(coverage, { t, formatters })}
+        />
+      ))}
       <JobSheetHeading
         order={order}
         letterhead={letterhead}

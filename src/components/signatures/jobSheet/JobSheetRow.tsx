@@ -4,7 +4,6 @@ import { formatConfirmation, formatSignedAt } from '../../../documents/pdf/sheet
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme/metrics';
 import type { WorkOrder } from '../../../types/order';
-import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { GroupedRow } from '../../ui/RowGroup';
@@ -43,7 +42,7 @@ export function JobSheetRow({ order, item }: { order: WorkOrder; item: JobSheetI
       return (
         <View style={styles.block}>
           <GroupedRow isFirst isLast isHighlighted>
-            <ListRow title={t('pdf.totalHours')} value={formatters.formatHours(item.minutes)} />
+            <ListRow title={item.label} value={formatters.formatHours(item.minutes)} />
           </GroupedRow>
         </View>
       );
@@ -57,12 +56,6 @@ export function JobSheetRow({ order, item }: { order: WorkOrder; item: JobSheetI
             <Text variant="caption">{formatSignedAt(item.signature, formatters)}</Text>
           </View>
         </Card>
-      );
-    case 'notice':
-      return (
-        <View style={styles.block}>
-          <Banner tone="warning" message={item.message} />
-        </View>
       );
   }
 }

@@ -1,8 +1,4 @@
-import {
-  describeOmittedSignature,
-  formatOperationsTitle,
-  formatPartTitle,
-} from '../../../documents/pdf/sheetText';
+import { formatOperationsTitle, formatPartTitle } from '../../../documents/pdf/sheetText';
 import type { PdfContext } from '../../../documents/pdf/pdfContext';
 import { formatQuantity } from '../../../documents/hoursText';
 import type { JobSheet, JobSheetPart } from '../../../domain/signatures/jobSheet';
@@ -22,9 +18,8 @@ export type JobSheetItem =
   | { type: 'sectionTitle'; title: string; detail?: string }
   | ({ type: 'amount'; name: string; amount: string } & RowPosition)
   | ({ type: 'entry'; entry: TimeEntry } & RowPosition)
-  | { type: 'total'; minutes: number }
-  | { type: 'signature'; signature: Signature; part: JobSheetPart }
-  | { type: 'notice'; message: string };
+  | { type: 'total'; label: string; minutes: number }
+  | { type: 'signature'; signature: Signature; part: JobSheetPart };
 
 function getRowPosition(index: number, rowCount: number): RowPosition {
   return { isFirst: index === 0, isLast: index === rowCount - 1 };
@@ -62,7 +57,11 @@ function listEntryItems(entries: readonly TimeEntry[], { t }: ItemContext): JobS
     : [];
 }
 
-export function listPartItems(part: JobSheetPart, context: ItemContext): JobSheetItem[] {
+export function listPartItems(
+  part: JobSheetPart,
+  totalLabel: string,
+  context: ItemContext,
+): JobSheetItem[] {
   const operationRows = part.operations.map(({ name, minutes }) => ({
     name,
     amount: context.formatters.formatHours(minutes),
@@ -71,30 +70,22 @@ export function listPartItems(part: JobSheetPart, context: ItemContext): JobShee
     ...listAmountItems(formatOperationsTitle(part, context), operationRows),
     ...listMaterialItems(context.t('pdf.materials'), part.materials, context),
     ...listEntryItems(part.entries, context),
-    { type: 'total', minutes: part.minutes },
+    { type: 'total', label: totalLabel, minutes: part.minutes },
     ...part.signatures.map((signature): JobSheetItem => ({ type: 'signature', signature, part })),
   ];
 }
 
-function listItemsOfParts(sheet: JobSheet, context: ItemContext): JobSheetItem[] {
+export function listJobSheetItems(sheet: JobSheet, context: ItemContext): JobSheetItem[] {
   if (sheet.parts.length === 1) {
-    return sheet.parts.flatMap(part => listPartItems(part, context));
+    return sheet.parts.flatMap(part => listPartItems(part, context.t('pdf.totalHours'), context));
   }
   return [
     ...sheet.parts.flatMap((part, index): JobSheetItem[] => [
       { type: 'partTitle', title: formatPartTitle(part, index, context) },
-      ...listPartItems(part, context),
+      ...listPartItems(part, context.t('pdf.partHours'), context),
     ]),
     { type: 'partTitle', title: context.t('pdf.orderTotal') },
     ...listMaterialItems(context.t('pdf.allMaterials'), sheet.materials, context),
-    { type: 'total', minutes: sheet.minutes },
+    { type: 'total', label: context.t('pdf.totalHours'), minutes: sheet.minutes },
   ];
-}
-
-export function listJobSheetItems(sheet: JobSheet, context: ItemContext): JobSheetItem[] {
-  const notices = sheet.omittedSignatures.map((coverage): JobSheetItem => ({
-    type: 'notice',
-    message: describeOmittedSignature(coverage, context),
-  }));
-  return [...listItemsOfParts(sheet, context), ...notices];
 }
