@@ -19,7 +19,7 @@ export type RootStackParamList = {
   /** `shouldPickFiles` opens the file picker at once. */
   Scan: { shouldPickFiles: boolean } | undefined;
   /** Without `entryId`, adds an entry. */
-  EntryEditor: { orderId: string; entryId?: string; operationId?: string };
+  EntryEditor: { orderId: string; entryId?: string };
   /** Reviews the running timer's entry. `nextTarget` starts after it is saved or discarded. */
   TimerReview: { nextTarget: TimerTarget } | undefined;
   /** Without parameters, sends the unsent changes of all orders. */

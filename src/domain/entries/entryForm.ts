@@ -1,4 +1,5 @@
-import type { RoundingMin } from '../../types/profile';
+import type { OrderRecords } from '../../types/order';
+import type { Profile, RoundingMin } from '../../types/profile';
 import type { Result } from '../../types/result';
 import type { IsoDate, LocalTimestamp, TimeOfDay, TimeZone } from '../../types/time';
 import type { EntryContent, EntryTimes, Material } from '../../types/timeEntry';
@@ -44,6 +45,27 @@ export interface EntryFormContext {
 /** Returns the `start` of a duration-only entry on the day of `timestamp`. */
 export function toDurationOnlyStart(timestamp: LocalTimestamp): LocalTimestamp {
   return `${getLocalDate(timestamp)}T${DURATION_ONLY_START_TIME}:00${timestamp.slice(-6)}`;
+}
+
+/** A new entry continues the order's latest operation. The default break only prefills the form. */
+export function createEntryFormValues(
+  { order, entries }: OrderRecords,
+  profile: Profile,
+  today: IsoDate,
+): EntryFormValues {
+  return {
+    mode: 'interval',
+    operationId: entries[entries.length - 1]?.operationId ?? order.operations[0]?.id ?? '',
+    employeeName: profile.displayName,
+    date: today,
+    start: null,
+    end: null,
+    endsNextDay: false,
+    breakMin: String(profile.defaultBreakMin),
+    manualMinutes: '',
+    note: '',
+    materials: [],
+  };
 }
 
 export function toEntryFormValues(entry: EntryContent): EntryFormValues {

@@ -49,5 +49,3 @@ export const entryDetailsFormSchema = v.object({
   note: entryNoteSchema,
   materials: materialListSchema,
 });
-
-export const entryFormSchema = v.intersect([entryDetailsFormSchema, entryTimesFormSchema]);

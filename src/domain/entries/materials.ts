@@ -16,6 +16,12 @@ function parseQuantity(text: string): number {
   return QUANTITY_PATTERN.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
+/** Returns text that `materialFormSchema` reads as `quantity`. */
+export function toQuantityText(quantity: number, decimalSeparator: string): string {
+  const text = String(quantity).replace('.', decimalSeparator);
+  return AMBIGUOUS_QUANTITY_PATTERN.test(text) ? `${text}0` : text;
+}
+
 const quantitySchema = v.pipe(
   v.number('quantityInvalid'),
   createCheck(

@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { EntryFormValues } from '../../domain/entries/entryForm';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { describeError } from '../../i18n/describeError';
+import type { WorkOrder } from '../../types/order';
+import type { Result } from '../../types/result';
+import type { EntryTimes, TimeEntry } from '../../types/timeEntry';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Screen } from '../ui/layout/Screen';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { EntryFields } from './EntryFields';
+import { MaterialsField } from './MaterialsField';
+import { RecordedTimeCard } from './RecordedTimeCard';
+
+const FIELDS_WITH_ERROR = [
+  'operationId',
+  'employeeName',
+  'date',
+  'start',
+  'end',
+  'breakMin',
+  'manualMinutes',
+  'note',
+] as const;
+
+interface EntryFormProps {
+  title: string;
+  order: WorkOrder;
+  defaultValues: EntryFormValues;
+  /** The times of the edited entry or the stopped timer. */
+  original?: EntryTimes;
+  /** Shown above the fields. */
+  notice?: ReactNode;
+  onSave(values: EntryFormValues): Promise<Result<TimeEntry>>;
+  /** Delete or Discard. `onPress` resolves with `true` when the screen is to close. */
+  removal?: { label: string; onPress(): Promise<boolean> };
+}
+
+/** The screen for adding an entry, editing one and reviewing a timer. It closes after a save. */
+export function EntryForm(props: EntryFormProps) {
+  const { title, order, defaultValues, original, notice, onSave, removal } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatHours } = useFormatters();
+  const { showError } = useFeedback();
+  const showSnackbar = useSnackbar();
+  const { control, formState, getValues, setError, clearErrors, watch } = useForm({
+    defaultValues,
+  });
+  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+
+  // An error such as an overlap depends on several fields, so any change can resolve it.
+  useEffect(() => watch(() => clearErrors()).unsubscribe, [watch, clearErrors]);
+
+  function close() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  async function handleSavePress() {
+    const result = await onSave(getValues());
+    if (result.ok) {
+      showSnackbar(t('entryEditor.saved', { duration: formatHours(result.value.durationMin) }));
+      close();
+      return;
+    }
+    const field = FIELDS_WITH_ERROR.find(name => name === result.error.field);
+    if (field) {
+      setError(field, { message: describeError(t, result.error) });
+    } else {
+      showError(result.error);
+    }
+  }
+
+  async function handleRemovePress() {
+    if (await removal?.onPress()) {
+      close();
+    }
+  }
+
+  return (
+    <Screen
+      title={title}
+      leading="close"
+      footer={
+        <ButtonRow>
+          {removal && (
+            <Button label={removal.label} variant="outline" onPress={handleRemovePress} />
+          )}
+          <Button label={t('entryEditor.save')} onPress={handleSavePress} />
+        </ButtonRow>
+      }
+    >
+      {notice}
+      <Controller
+        control={control}
+        name="mode"
+        render={({ field }) => (
+          <SegmentedControl
+            label={t('entryEditor.mode')}
+            options={[
+              { value: 'interval', label: t('entryEditor.modes.interval') },
+              { value: 'duration', label: t('entryEditor.modes.duration') },
+            ]}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <EntryFields control={control} order={order} />
+      <RecordedTimeCard control={control} original={original} />
+      <MaterialsField control={control} />
+    </Screen>
+  );
+}
