@@ -31,6 +31,8 @@ const quantitySchema = v.pipe(
   ),
 );
 
+const unitSchema = createLineSchema(LIMITS.maxUnitLength, 'unitTooLong');
+
 export const materialSchema = v.object({
   name: createRequiredLineSchema(
     LIMITS.maxMaterialNameLength,
@@ -38,12 +40,13 @@ export const materialSchema = v.object({
     'materialNameTooLong',
   ),
   quantity: quantitySchema,
-  unit: v.nullish(createLineSchema(LIMITS.maxUnitLength, 'unitTooLong'), ''),
+  unit: v.nullish(unitSchema, ''),
 });
 
 /** A material with its quantity as typed. */
 export const materialFormSchema = v.object({
-  ...materialSchema.entries,
+  name: materialSchema.entries.name,
+  unit: unitSchema,
   quantity: v.pipe(
     v.string(),
     v.trim(),
