@@ -1,3 +1,65 @@
 import type { dataExport as english } from '../en/dataExport';
 
-export const dataExport: typeof english = {};
+export const dataExport: typeof english = {
+  percent: '{{percent}} %',
+  figures: {
+    orders: 'Aufträge',
+    entries: 'Zeiteinträge',
+    recorded: 'Erfasst',
+    reminders: 'Erinnerungen',
+    unsent: 'Nicht gesendet',
+    uninvoiced: 'Nicht abgerechnet',
+  },
+  lastExport: {
+    never: 'Noch nicht exportiert',
+    today: 'Heute exportiert',
+    onDate: 'Zuletzt exportiert: {{date}}',
+  },
+  reminder: {
+    message:
+      'Ihre Aufträge und Stunden liegen nur auf diesem Handy. Sichern Sie eine Kopie an einem anderen Ort.',
+    action: 'Jetzt exportieren',
+  },
+  export: {
+    title: 'Alle Daten exportieren',
+    progressTitle: 'Daten werden exportiert',
+    progressMessage:
+      'Wählen Sie einen Ort außerhalb dieses Handys, etwa einen Cloud-Speicher, und halten Sie die Datei vertraulich.',
+    saved: 'Export gespeichert',
+    savedWithoutTimer: 'Export gespeichert. Der laufende Timer ist nicht enthalten',
+  },
+  restore: {
+    title: 'Aus Export wiederherstellen',
+    subtitle: 'Auf ein neues Handy umziehen',
+    checking: { title: 'Export wird geprüft', message: 'Erst Ihre Bestätigung ändert etwas.' },
+    writing: {
+      title: 'Daten werden wiederhergestellt',
+      message: 'Lassen Sie Craftslip bis zum Ende geöffnet.',
+    },
+    question: 'Diesen Export wiederherstellen?',
+    confirm: 'Wiederherstellen',
+    replace: 'Daten ersetzen',
+    replacesTitle: 'Ersetzt alles auf diesem Handy',
+    replacesMessage:
+      'Einstellungen, Erinnerungen, {{orders}} und {{entries}}, davon {{unsent}} nicht gesendet und {{uninvoiced}} nicht abgerechnet.',
+    invoicingNote:
+      'Stunden, die seit dem Export abgerechnet wurden, erscheinen wieder als nicht abgerechnet.',
+    timerKept: 'Der Timer läuft weiter.',
+    timerDiscarded:
+      'Der laufende Timer und seine Zeit werden verworfen, weil dieser Export keinen offenen Auftrag dafür enthält.',
+    finished_one: '{{count}} Auftrag wiederhergestellt',
+    finished_other: '{{count}} Aufträge wiederhergestellt',
+  },
+  deletion: {
+    title: 'Alle Daten löschen',
+    subtitle: 'Lässt sich nicht rückgängig machen',
+    question: 'Alle Daten löschen?',
+    message:
+      'Entfernt {{orders}}, {{entries}} sowie alle Erinnerungen und Einstellungen von diesem Handy. Das lässt sich nicht rückgängig machen.',
+    timerDiscarded: 'Auch der laufende Timer und seine Zeit werden gelöscht.',
+    exportFirst: 'Vorher exportieren',
+    fieldLabel: 'Zum Bestätigen {{word}} eingeben',
+    confirm: 'Alles löschen',
+    finished: 'Alle Daten gelöscht',
+  },
+};

@@ -1,0 +1,73 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isTimerDiscarded } from '../../domain/dataExport/restoreData';
+import { summarizeData } from '../../domain/dataExport/summarizeData';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useFormatters } from '../../hooks/useFormatters';
+import { selectDataSummary, selectHasData } from '../../store/dataExport/dataExportSelectors';
+import { selectTimer } from '../../store/selectors';
+import type { DataExport } from '../../types/dataExport';
+import { Banner } from '../ui/Banner';
+import { ConfirmSheet } from '../ui/sheets/ConfirmSheet';
+import { Text } from '../ui/Text';
+import { FigureTiles } from './FigureTiles';
+
+interface RestoreSheetProps {
+  dataExport: DataExport;
+  /** `mayDiscardTimer` is true when the sheet said that the running timer would be lost. */
+  onConfirm(mayDiscardTimer: boolean): unknown;
+  onClose(): void;
+}
+
+export function RestoreSheet({ dataExport, onConfirm, onClose }: RestoreSheetProps) {
+  const { t } = useTranslation();
+  const { formatHours, formatNumber, formatTimestamp } = useFormatters();
+  const hasData = useAppSelector(selectHasData);
+  const stored = useAppSelector(selectDataSummary);
+  const timer = useAppSelector(selectTimer);
+  const exported = useMemo(() => summarizeData(dataExport.orders), [dataExport]);
+  const discardsTimer = isTimerDiscarded(timer, dataExport);
+  const { exportedAt, profile, reminders } = dataExport;
+
+  return (
+    <ConfirmSheet
+      isVisible
+      title={t('dataExport.restore.question')}
+      message={[
+        profile.displayName,
+        t(`common.roles.${profile.role}`),
+        formatTimestamp(exportedAt),
+      ].join(' · ')}
+      confirmLabel={t(hasData ? 'dataExport.restore.replace' : 'dataExport.restore.confirm')}
+      isDestructive={hasData}
+      onConfirm={() => onConfirm(discardsTimer)}
+      onClose={onClose}
+    >
+      {discardsTimer && <Banner tone="error" message={t('dataExport.restore.timerDiscarded')} />}
+      <FigureTiles
+        figures={[
+          { label: t('dataExport.figures.orders'), value: formatNumber(exported.orderCount) },
+          { label: t('dataExport.figures.entries'), value: formatNumber(exported.entryCount) },
+          { label: t('dataExport.figures.recorded'), value: formatHours(exported.recordedMinutes) },
+          { label: t('dataExport.figures.reminders'), value: formatNumber(reminders.length) },
+        ]}
+      />
+      {hasData && (
+        <Banner
+          tone="warning"
+          title={t('dataExport.restore.replacesTitle')}
+          message={t('dataExport.restore.replacesMessage', {
+            orders: t('common.orderCount', { count: stored.orderCount }),
+            entries: t('common.entryCount', { count: stored.entryCount }),
+            unsent: formatHours(stored.unsentMinutes),
+            uninvoiced: formatHours(stored.uninvoicedMinutes),
+          })}
+        />
+      )}
+      {timer && !discardsTimer && (
+        <Banner tone="info" icon="timer-outline" message={t('dataExport.restore.timerKept')} />
+      )}
+      <Text variant="description">{t('dataExport.restore.invoicingNote')}</Text>
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useRunAction } from '../../hooks/useRunAction';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import {
+  pickExportFile,
+  readExportFile,
+  restoreExport,
+} from '../../store/dataExport/restoreThunks';
+import type { DataExport } from '../../types/dataExport';
+import { ProgressSheet } from './ProgressSheet';
+import { RestoreSheet } from './RestoreSheet';
+
+type RestoreStep =
+  | { name: 'checking' | 'writing'; progress: number }
+  | { name: 'confirming'; dataExport: DataExport };
+
+/** The caller renders `restoreSheet`. */
+export function useRestoreFlow() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const showSnackbar = useSnackbar();
+  const [step, setStep] = useState<RestoreStep | null>(null);
+
+  const { run: startRestore } = useAsyncHandler(async () => {
+    const picked = await runAction(dispatch(pickExportFile()));
+    if (!picked.ok || picked.value === null) {
+      return;
+    }
+    const onProgress = (progress: number) => setStep({ name: 'checking', progress });
+    onProgress(0);
+    const read = await runAction(dispatch(readExportFile(picked.value, onProgress)));
+    setStep(read.ok ? { name: 'confirming', dataExport: read.value } : null);
+  });
+
+  async function confirmRestore(dataExport: DataExport, mayDiscardTimer: boolean) {
+    const onProgress = (progress: number) => setStep({ name: 'writing', progress });
+    onProgress(0);
+    const restored = await runAction(
+      dispatch(restoreExport(dataExport, { mayDiscardTimer, onProgress })),
+    );
+    setStep(null);
+    if (restored.ok) {
+      const count = dataExport.orders.length;
+      showSnackbar(t('dataExport.restore.finished', { count }));
+    }
+  }
+
+  function renderStep(current: RestoreStep) {
+    return current.name === 'confirming' ? (
+      <RestoreSheet
+        dataExport={current.dataExport}
+        onConfirm={mayDiscardTimer => confirmRestore(current.dataExport, mayDiscardTimer)}
+        onClose={() => setStep(null)}
+      />
+    ) : (
+      <ProgressSheet
+        title={t(`dataExport.restore.${current.name}.title`)}
+        message={t(`dataExport.restore.${current.name}.message`)}
+        progress={current.progress}
+      />
+    );
+  }
+
+  return { startRestore, restoreSheet: step && renderStep(step) };
+}
