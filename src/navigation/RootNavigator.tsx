@@ -7,6 +7,7 @@ import { OrderDetailScreen } from '../screens/OrderDetailScreen';
 import { OrderEditorScreen } from '../screens/OrderEditorScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ReminderEditorScreen } from '../screens/ReminderEditorScreen';
+import { ReportScreen } from '../screens/ReportScreen';
 import { ScanScreen } from '../screens/ScanScreen';
 import { SendTimesScreen } from '../screens/SendTimesScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -35,6 +36,7 @@ export function RootNavigator({ hasProfile }: { hasProfile: boolean }) {
           <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
           <Stack.Screen name="TimerReview" component={TimerReviewScreen} />
           <Stack.Screen name="SendTimes" component={SendTimesScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Signature" component={SignatureScreen} />
           <Stack.Screen name="JobSheet" component={JobSheetScreen} />
           <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { HoursFilter } from './hours';
 import type { TimerTarget } from './timer';
 
 export type TabParamList = {
@@ -24,6 +25,7 @@ export type RootStackParamList = {
   TimerReview: { nextTarget: TimerTarget } | undefined;
   /** Without parameters, sends the unsent changes of all orders. */
   SendTimes: { orderId: string } | undefined;
+  Report: { filter: HoursFilter };
   Signature: { orderId: string };
   JobSheet: { orderId: string };
   /** Without `reminderId`, adds a reminder, linked to `orderId` if given. */

@@ -10,7 +10,7 @@ interface SliceOptions<Item> {
 }
 
 /** A resolved promise would not do: rendering and touches wait for all pending microtasks. */
-function yieldToEventLoop(): Promise<void> {
+export function yieldToEventLoop(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
 

@@ -2,6 +2,7 @@ import type { HoursFilter } from '../../types/hours';
 import type { OrderAggregate, WorkOrder } from '../../types/order';
 import type { DateRange } from '../../types/time';
 import type { TimeEntry } from '../../types/timeEntry';
+import { compareStrings } from '../../utils/collections';
 import { normalizeName } from '../../utils/text';
 import { addDays } from '../time/calendar';
 
@@ -64,4 +65,13 @@ export function filterEntries(
     groups = keepEntries(groups, createEmployeeMatcher(employeeName));
   }
   return groups.filter(({ entries }) => entries.length > 0);
+}
+
+/** Returns the orders that have entries, the one last worked on first. */
+export function listOrdersByLastEntry(orders: readonly OrderAggregate[]): OrderAggregate[] {
+  return orders
+    .filter(({ entries }) => entries.length > 0)
+    .sort((left, right) =>
+      compareStrings(right.summary.lastEntryDate ?? '', left.summary.lastEntryDate ?? ''),
+    );
 }

@@ -1,12 +1,12 @@
 import type { DateRange, IsoDate } from '../../types/time';
 import { addDays, getMonthRange, getWeekRange } from '../time/calendar';
 import type { HoursBook } from './hoursBook';
-import { countDays } from './period';
+import { clampRange, countDays } from './period';
 
 export type ChartUnit = 'day' | 'week' | 'month' | 'year';
 
 export interface ChartBar {
-  /** The whole day, week, month or year, even where the chart's range covers only part of it. */
+  /** The part of the day, week, month or year that lies within the chart's range. */
   range: DateRange;
   /** Negative when adjustments outweigh the other entries. */
   minutes: number;
@@ -39,7 +39,7 @@ export function buildHoursChart(book: HoursBook, range: DateRange): HoursChart {
   const bars: ChartBar[] = [];
   let date = range.firstDate;
   while (date <= range.lastDate) {
-    const { firstDate, lastDate } = RANGE_GETTERS[unit](date);
+    const { firstDate, lastDate } = clampRange(RANGE_GETTERS[unit](date), range);
     const minutes = days
       .filter(day => day.date >= firstDate && day.date <= lastDate)
       .reduce((sum, day) => sum + day.minutes, 0);

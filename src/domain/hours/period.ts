@@ -1,4 +1,4 @@
-import type { BoundedPeriod } from '../../types/hours';
+import type { BoundedPeriod, Period } from '../../types/hours';
 import type { DateRange, IsoDate } from '../../types/time';
 import {
   addDays,
@@ -8,6 +8,8 @@ import {
   isValidDate,
 } from '../time/calendar';
 
+export const ALL_TIME: Period = { kind: 'allTime', range: null };
+
 const RANGE_GETTERS = { week: getWeekRange, month: getMonthRange };
 
 export function getPeriodAround(kind: 'week' | 'month', date: IsoDate): BoundedPeriod {
@@ -16,6 +18,15 @@ export function getPeriodAround(kind: 'week' | 'month', date: IsoDate): BoundedP
 
 export function countDays({ firstDate, lastDate }: DateRange): number {
   return countDaysBetween(firstDate, lastDate) + 1;
+}
+
+/** Returns the part of `range` that lies within `limits`. */
+export function clampRange(range: DateRange, limits: DateRange | null): DateRange {
+  const { firstDate, lastDate } = limits ?? range;
+  return {
+    firstDate: range.firstDate > firstDate ? range.firstDate : firstDate,
+    lastDate: range.lastDate < lastDate ? range.lastDate : lastDate,
+  };
 }
 
 /** Returns the previous (-1) or next (1) period, or `period` at the limit of valid dates. */

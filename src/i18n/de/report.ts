@@ -1,3 +1,25 @@
 import type { report as english } from '../en/report';
 
-export const report: typeof english = {};
+export const report: typeof english = {
+  title: 'Bericht senden',
+  includeNotes: 'Notizen mitsenden',
+  includeNotesDetail: 'Die Notizen der Einträge stehen in den Anhängen',
+  attachPdf: 'Stundenzettel als PDF',
+  attachPdfDetail: 'Zum Drucken oder Ablegen',
+  preview: 'Vorschau',
+  attachments: 'Anhänge',
+  attachmentKinds: {
+    hours: 'Tabelle aller Einträge',
+    materials: 'Tabelle des Materials',
+  },
+  send: 'E-Mail senden',
+  fileNames: { hours: 'Stunden', materials: 'Material' },
+  mail: {
+    heading: 'Stundenbericht {{dates}}',
+    customer: 'Kunde: {{name}}',
+    site: 'Einsatzort: {{address}}',
+    byDay: 'Nach Tag',
+    moreLines: '… und {{omittedCount}} weitere in der Tabelle im Anhang',
+    partOfOrder: 'Dies ist ein Teil des Auftrags, der insgesamt {{hours}} hat.',
+  },
+};

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import type { HoursSelection } from '../../hooks/useHoursSelection';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+
+export type HoursPicker = 'period' | 'employee' | 'order';
+
+interface HoursFilterChipsProps {
+  selection: HoursSelection;
+  onOpenPicker(picker: HoursPicker): void;
+}
+
+/** The chips wrap instead of scrolling, so that no active filter is out of sight. */
+export function HoursFilterChips({ selection, onOpenPicker }: HoursFilterChipsProps) {
+  const { t } = useTranslation();
+  const { period, filter, selectedOrder, changeSelection } = selection;
+  const periodLabel = t(`hours.period.${period.kind}`);
+
+  return (
+    <ChipRow>
+      <Chip
+        kind="dropdown"
+        label={periodLabel}
+        accessibilityLabel={t('hours.period.chipLabel', { period: periodLabel })}
+        onPress={() => onOpenPicker('period')}
+      />
+      {filter.employeeName === null ? (
+        <Chip
+          kind="dropdown"
+          label={t('hours.allEmployees')}
+          onPress={() => onOpenPicker('employee')}
+        />
+      ) : (
+        <Chip
+          kind="removable"
+          label={filter.employeeName}
+          onPress={() => changeSelection({ employeeName: null })}
+        />
+      )}
+      {selectedOrder ? (
+        <Chip
+          kind="removable"
+          label={selectedOrder.order.number}
+          onPress={() => changeSelection({ orderId: null })}
+        />
+      ) : (
+        <Chip kind="dropdown" label={t('hours.allOrders')} onPress={() => onOpenPicker('order')} />
+      )}
+      <Chip
+        label={t('hours.notInvoiced')}
+        isSelected={filter.isUninvoicedOnly}
+        onPress={() => changeSelection({ isUninvoicedOnly: !filter.isUninvoicedOnly })}
+      />
+    </ChipRow>
+  );
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { HoursBook } from '../../domain/hours/hoursBook';
+import { shiftPeriod } from '../../domain/hours/period';
+import { getIsoWeek } from '../../domain/time/calendar';
+import { formatMinutes } from '../../domain/time/durationText';
+import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme/metrics';
+import type { Period } from '../../types/hours';
+import { Card } from '../ui/Card';
+import { Figure } from '../ui/Figure';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { PeriodChart } from './PeriodChart';
+
+interface PeriodCardProps {
+  book: HoursBook;
+  period: Period;
+  onPeriodChange(period: Period): void;
+}
+
+export function PeriodCard({ book, period, onPeriodChange }: PeriodCardProps) {
+  const { t } = useTranslation();
+  const { formatDateRange, formatHours, formatMonth } = useFormatters();
+  const chartRange = period.range ?? book.entryRange;
+
+  function formatCaption(): string {
+    switch (period.kind) {
+      case 'week':
+        return t('hours.weekWithDates', {
+          week: getIsoWeek(period.range.firstDate).week,
+          dates: formatDateRange(period.range),
+        });
+      case 'month':
+        return formatMonth(period.range.firstDate);
+      default:
+        return chartRange ? formatDateRange(chartRange) : t('hours.period.allTime');
+    }
+  }
+
+  const caption = formatCaption();
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        {period.range && (
+          <IconButton
+            label={t(`hours.previous.${period.kind}`)}
+            icon="chevron-left"
+            onPress={() => onPeriodChange(shiftPeriod(period, -1))}
+          />
+        )}
+        <View
+          accessible
+          aria-label={`${caption}, ${t('common.total')} ${formatHours(book.minutes)}`}
+          aria-live="polite"
+          style={styles.total}
+        >
+          <Text variant="caption" isCentered>
+            {caption}
+          </Text>
+          <Figure value={formatMinutes(book.minutes)} unit={t('common.hourUnit')} isCentered />
+        </View>
+        {period.range && (
+          <IconButton
+            label={t(`hours.next.${period.kind}`)}
+            icon="chevron-right"
+            onPress={() => onPeriodChange(shiftPeriod(period, 1))}
+          />
+        )}
+      </View>
+      {chartRange && book.entryCount > 0 && <PeriodChart book={book} range={chartRange} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  total: { flex: 1 },
+});

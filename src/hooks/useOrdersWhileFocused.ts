@@ -1,0 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+import { selectOrders } from '../store/selectors';
+import { useAppSelector } from './useAppStore';
+
+/** Keeps the last value while the screen is hidden, so that a save elsewhere recomputes nothing. */
+export function useOrdersWhileFocused() {
+  const isFocused = useIsFocused();
+  return useAppSelector(selectOrders, (previous, next) => !isFocused || previous === next);
+}

@@ -1,0 +1,117 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { RecipientField } from '../components/sendTimes/RecipientField';
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { Screen } from '../components/ui/layout/Screen';
+import { ListRow } from '../components/ui/ListRow';
+import { RowGroup } from '../components/ui/RowGroup';
+import { SectionHeader } from '../components/ui/SectionHeader';
+import { SummaryCard } from '../components/ui/SummaryCard';
+import { SwitchRow } from '../components/ui/Switch';
+import { Text } from '../components/ui/Text';
+import { LIMITS } from '../constants/limits';
+import { toHundredthsOfHours } from '../documents/decimalHours';
+import { buildReportMail } from '../documents/reportMail';
+import { buildTableFileName, describeFilters } from '../documents/reportSelection';
+import { optionalEmailSchema } from '../domain/profile/profileSchemas';
+import { formatMinutes } from '../domain/time/durationText';
+import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useFormatters } from '../hooks/useFormatters';
+import { useLocale } from '../hooks/useLocale';
+import { useRunAction } from '../hooks/useRunAction';
+import { selectHoursBook } from '../store/hours/hoursSelectors';
+import { sendReport } from '../store/hours/sendReport';
+import { selectOrderById, selectProfile } from '../store/selectors';
+import type { RootScreenProps } from '../types/navigation';
+
+const recipientFormSchema = v.object({ recipient: optionalEmailSchema });
+
+const TABLE_APPEARANCES = {
+  hours: { icon: 'table', tone: 'success' },
+  materials: { icon: 'package-variant-closed', tone: 'warning' },
+} as const;
+
+export function ReportScreen({ route }: RootScreenProps<'Report'>) {
+  const { filter } = route.params;
+  const { t } = useTranslation();
+  const { formatDateRange, formatNumber } = useFormatters();
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  const { language } = useLocale();
+  const book = useAppSelector(state => selectHoursBook(state, filter));
+  const aggregate = useAppSelector(state =>
+    filter.orderId === null ? undefined : selectOrderById(state, filter.orderId),
+  );
+  const reportEmail = useAppSelector(state => selectProfile(state)?.reportEmail);
+  const report = useMemo(
+    () => buildReportMail({ filter, book, aggregate }, { t, language }),
+    [filter, book, aggregate, t, language],
+  );
+  const { control, handleSubmit } = useForm({
+    resolver: valibotResolver(recipientFormSchema),
+    defaultValues: { recipient: reportEmail ?? null },
+  });
+  const [includesNotes, setIncludesNotes] = useState(true);
+  const [includesPdf, setIncludesPdf] = useState(false);
+  const { selection } = report;
+  const fitsPdf = book.entryCount <= LIMITS.maxPdfEntryCount;
+  const decimalHours = formatNumber(toHundredthsOfHours(book.minutes) / 100, 2);
+  const entryCountText = t('common.entryCount', { count: book.entryCount });
+
+  return (
+    <Screen
+      title={t('report.title')}
+      footer={
+        <Button
+          label={t('report.send')}
+          icon="send"
+          onPress={handleSubmit(({ recipient }) =>
+            runAction(dispatch(sendReport(report, { recipient, includesNotes, includesPdf }))),
+          )}
+        />
+      }
+    >
+      <SummaryCard
+        caption={[selection.range && formatDateRange(selection.range), entryCountText]
+          .filter(Boolean)
+          .join(' · ')}
+        value={formatMinutes(book.minutes)}
+        unit={`${t('common.hourUnit')} (${decimalHours})`}
+        detail={describeFilters(selection, t)}
+      />
+      <RecipientField control={control} />
+      <SectionHeader title={t('report.attachments')} />
+      <RowGroup>
+        {report.tables.map(table => (
+          <ListRow
+            key={table}
+            {...TABLE_APPEARANCES[table]}
+            title={buildTableFileName(table, selection, t)}
+            subtitle={t(`report.attachmentKinds.${table}`)}
+          />
+        ))}
+        <SwitchRow
+          label={t('report.attachPdf')}
+          subtitle={t(fitsPdf ? 'report.attachPdfDetail' : 'errors.timesheetTooLong')}
+          value={includesPdf}
+          onChange={setIncludesPdf}
+          isDisabled={!fitsPdf}
+        />
+        <SwitchRow
+          label={t('report.includeNotes')}
+          subtitle={t('report.includeNotesDetail')}
+          value={includesNotes}
+          onChange={setIncludesNotes}
+        />
+      </RowGroup>
+      <SectionHeader title={t('report.preview')} />
+      <Card>
+        <Text>{report.body}</Text>
+      </Card>
+    </Screen>
+  );
+}
