@@ -6,7 +6,7 @@ import type { AppData } from '../src/types/appData';
 import type { Role } from '../src/types/profile';
 import { createDemoData } from './demo/createDemoData';
 import { createFakeServices } from './fakes/createFakeServices';
-import { unwrapResult } from './unwrapResult';
+import { unwrap } from '../test/factories/unwrap';
 
 /** Nothing, the demo data of the phone with this role, or the given records. */
 export type SeedData = 'fresh' | Role | Partial<AppData>;
@@ -18,8 +18,8 @@ export async function seedStorage(services: Services, seed: SeedData): Promise<v
   }
   const data = typeof seed === 'string' ? (await createDemoData(services.clock))[seed] : seed;
   const repository = createRepository(services);
-  unwrapResult(await repository.load());
-  unwrapResult(await repository.replaceAll({ ...EMPTY_APP_DATA, ...data }));
+  unwrap(await repository.load());
+  unwrap(await repository.replaceAll({ ...EMPTY_APP_DATA, ...data }));
 }
 
 /** Returns the content of a storage that holds `seed`. */

@@ -11,7 +11,7 @@ import { importSources } from '../../src/store/transfer/transferThunks';
 import type { Result } from '../../src/types/result';
 import type { TransferPayload } from '../../src/types/transfer';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { unwrapResult } from '../unwrapResult';
+import { unwrap } from '../../test/factories/unwrap';
 
 export type DemoSettings = Pick<Settings, 'role' | 'displayName'> & Partial<Settings>;
 
@@ -24,13 +24,13 @@ export async function createDemoPhone(
   const getData = () => store.getState().data;
 
   async function runAction<Value>(thunk: AppThunk<Promise<Result<Value>>>): Promise<Value> {
-    return unwrapResult(await store.dispatch(thunk));
+    return unwrap(await store.dispatch(thunk));
   }
 
   async function importPayload(payload: TransferPayload): Promise<void> {
     const source = { fileName: null, payload: parseTransferPayload(JSON.stringify(payload)) };
     const { items } = await runAction(importSources([source]));
-    items.forEach(({ result }) => unwrapResult(result));
+    items.forEach(({ result }) => unwrap(result));
   }
 
   await store.dispatch(startApp());
@@ -42,7 +42,7 @@ export async function createDemoPhone(
     importPayload,
     getData,
     getProfile: () => requireProfile(getData()),
-    getOrder: (orderId: string) => unwrapResult(getOrder(getData(), orderId)),
+    getOrder: (orderId: string) => unwrap(getOrder(getData(), orderId)),
   };
 }
 

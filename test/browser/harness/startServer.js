@@ -1,10 +1,10 @@
-import { mkdtemp } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { build, preview } from 'vite';
+const { mkdtemp } = require('node:fs/promises');
+const { tmpdir } = require('node:os');
+const path = require('node:path');
 
 /** Serves a bundle, because Vite's dev server sends hundreds of modules to each new page. */
-export default async function startServer(_globalConfig, { rootDir }) {
+module.exports = async function startServer(_globalConfig, { rootDir }) {
+  const { build, preview } = await import('vite');
   // React reports warnings only in its development build.
   process.env.NODE_ENV = 'development';
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'craftslip-preview-'));
@@ -20,4 +20,4 @@ export default async function startServer(_globalConfig, { rootDir }) {
 
   process.env.PREVIEW_URL = server.resolvedUrls.local[0];
   global.previewServer = server;
-}
+};

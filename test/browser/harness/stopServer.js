@@ -1,6 +1,6 @@
-import { rm } from 'node:fs/promises';
+const { rm } = require('node:fs/promises');
 
-export default async function stopServer() {
+module.exports = async function stopServer() {
   await global.previewServer.close();
   await rm(global.previewServer.config.build.outDir, { recursive: true });
-}
+};
