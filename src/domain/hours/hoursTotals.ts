@@ -1,11 +1,12 @@
 import type { HoursFilter } from '../../types/hours';
-import type { Material, TimeEntry } from '../../types/timeEntry';
-import { sumMaterials } from '../entries/materials';
+import type { Material } from '../../types/timeEntry';
+import type { OrderEntries } from './filterEntries';
 import type { HoursBook } from './hoursBook';
 import {
   sumByEmployee,
   sumByOperation,
   sumByOrder,
+  sumOrderMaterials,
   sumSubtotals,
   type NamedSubtotal,
   type OrderSubtotal,
@@ -24,13 +25,11 @@ export interface HoursTotals {
   uninvoicedMaterials: Material[];
 }
 
-function sumEntryMaterials(entries: readonly TimeEntry[]): Material[] {
-  return sumMaterials(entries.flatMap(entry => entry.materials));
-}
-
-function sumUninvoicedMaterials(entries: readonly TimeEntry[]): Material[] {
+function sumUninvoicedMaterials({ order, entries }: OrderEntries): Material[] {
   const uninvoicedEntries = entries.filter(entry => entry.invoicedAt === null);
-  return uninvoicedEntries.length < entries.length ? sumEntryMaterials(uninvoicedEntries) : [];
+  return uninvoicedEntries.length < entries.length
+    ? sumOrderMaterials([{ order, entries: uninvoicedEntries }])
+    : [];
 }
 
 export function buildHoursTotals({ orders }: HoursBook, filter: HoursFilter): HoursTotals {
@@ -41,9 +40,7 @@ export function buildHoursTotals({ orders }: HoursBook, filter: HoursFilter): Ho
     employees,
     orders: selectedOrder ? [] : sumByOrder(orders),
     operations: selectedOrder ? sumByOperation(selectedOrder) : [],
-    materials: sumEntryMaterials(
-      orders.flatMap(({ entries }) => entries.filter(entry => entry.materials.length > 0)),
-    ),
-    uninvoicedMaterials: selectedOrder ? sumUninvoicedMaterials(selectedOrder.entries) : [],
+    materials: sumOrderMaterials(orders),
+    uninvoicedMaterials: selectedOrder ? sumUninvoicedMaterials(selectedOrder) : [],
   };
 }

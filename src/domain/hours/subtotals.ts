@@ -1,7 +1,8 @@
 import type { WorkOrder } from '../../types/order';
-import type { TimeEntry } from '../../types/timeEntry';
+import type { Material, TimeEntry } from '../../types/timeEntry';
 import { compareStrings, groupBy } from '../../utils/collections';
 import { normalizeName, normalizeSearchText } from '../../utils/text';
+import { sumMaterials } from '../entries/materials';
 import type { OrderEntries } from './filterEntries';
 
 export interface Subtotal {
@@ -89,4 +90,8 @@ export function sumByOperation({ order, entries }: OrderEntries): NamedSubtotal[
   return order.operations
     .map(({ id, name }) => ({ name, ...sumEntries(entriesByOperationId.get(id) ?? []) }))
     .filter(({ entryCount }) => entryCount > 0);
+}
+
+export function sumOrderMaterials(orders: readonly OrderEntries[]): Material[] {
+  return sumMaterials(orders.flatMap(({ entries }) => entries.flatMap(entry => entry.materials)));
 }
