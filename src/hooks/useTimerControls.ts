@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { formatMinutes } from '../domain/time/durationText';
 import type { ResumeOutcome } from '../domain/timer/timerActions';
 import { selectTimer } from '../store/selectors';
-import { selectOperationName, selectTimerOrder } from '../store/timer/timerSelectors';
+import {
+  selectOperationName,
+  selectTimerOrder,
+  selectTimerStatus,
+} from '../store/timer/timerSelectors';
 import { pauseTimer, resumeTimer, startTimer, stopTimer } from '../store/timer/timerThunks';
 import type { Result } from '../types/result';
 import type { TimerTarget } from '../types/timer';
@@ -69,7 +73,7 @@ export function useTimerControls(): TimerControls {
       if (!timer) {
         return showResult(await dispatch(startTimer(target)));
       }
-      if (timer.orderId === target.orderId && timer.operationId === target.operationId) {
+      if (selectTimerStatus(getState(), target) !== 'stopped') {
         return resume();
       }
       const isConfirmed = await requestConfirmation({

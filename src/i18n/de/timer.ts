@@ -1,11 +1,15 @@
 import type { timer as english } from '../en/timer';
 
 export const timer: typeof english = {
-  start: 'Stoppuhr für {{operation}} starten',
+  operation: {
+    stopped: 'Stoppuhr für {{operation}} starten',
+    running: 'Stoppuhr läuft für {{operation}}',
+    paused: '{{operation}} fortsetzen',
+  },
+  openOrder: 'Auftrag {{orderNumber}} der Stoppuhr anzeigen',
   pause: 'Stoppuhr pausieren',
   resume: 'Stoppuhr fortsetzen',
   stop: 'Stoppuhr stoppen',
-  running: 'Stoppuhr läuft',
   paused: 'Pausiert',
   saved: '{{duration}} h für {{operation}} gespeichert',
   addDetails: 'Notiz oder Material',

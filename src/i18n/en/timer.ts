@@ -1,9 +1,13 @@
 export const timer = {
-  start: 'Start timer for {{operation}}',
+  operation: {
+    stopped: 'Start timer for {{operation}}',
+    running: 'Timer running for {{operation}}',
+    paused: 'Continue {{operation}}',
+  },
+  openOrder: 'Show the timer’s order {{orderNumber}}',
   pause: 'Pause timer',
   resume: 'Resume timer',
   stop: 'Stop timer',
-  running: 'Timer running',
   paused: 'Paused',
   saved: 'Saved {{duration}} h for {{operation}}',
   addDetails: 'Add note or materials',

@@ -12,3 +12,11 @@ export function selectOperationName(state: RootState, { orderId, operationId }: 
   const aggregate = selectOrderById(state, orderId);
   return aggregate ? getOperationName(aggregate.order, operationId) : '';
 }
+
+export function selectTimerStatus(state: RootState, { orderId, operationId }: TimerTarget) {
+  const timer = selectTimer(state);
+  if (timer?.orderId !== orderId || timer.operationId !== operationId) {
+    return 'stopped';
+  }
+  return timer.pausedAt === null ? 'running' : 'paused';
+}
