@@ -40,7 +40,7 @@ function transferFile(source: string, destination: string): void {
 
 function createDirectories(path: string): void {
   if (!directoryMtimes.has(path)) {
-    directoryMtimes.set(path, new Date());
+    directoryMtimes.set(path, new Date(Date.now()));
     createDirectories(posix.dirname(path));
   }
 }
