@@ -80,7 +80,7 @@ export const OPEN_ORDERS: DemoOrder[] = [
             start: '07:30',
             end: '12:00',
             breakMin: 30,
-            note: 'The floor is finished.',
+            note: 'The floor is finished. The screed by the window was uneven and had to be levelled first.',
             materials: [
               { name: 'Floor tiles', quantity: 6.5, unit: 'm²' },
               { name: 'Tile adhesive', quantity: 2, unit: 'bags' },

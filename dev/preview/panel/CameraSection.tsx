@@ -15,7 +15,7 @@ export function CameraSection({ phone, otherPhone }: CameraSectionProps) {
   async function handlePointClick() {
     const text = await decodeVisibleQrCode(otherPhone.screen);
     if (text === null) {
-      setHint(`The ${otherPhone.label} phone shows no code.`);
+      setHint(`The ${otherPhone.label} phone shows no code that the preview can read.`);
     } else if (!qrScanner.isCameraActive()) {
       setHint(`Open Scan on the ${phone.label} phone first.`);
     } else {
