@@ -1,1 +1,65 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  sections: {
+    profile: 'Profile',
+    timeRecording: 'Time recording',
+    documents: 'Orders and documents',
+    data: 'Your data',
+    app: 'App',
+  },
+  role: 'Role',
+  name: 'Your name',
+  notSet: 'Not set',
+  followsPhone: 'Same as the phone',
+  version: 'Craftslip {{version}}',
+  defaultBreak: {
+    title: 'Default break',
+    message: 'Filled in when you add an entry by hand. A timer counts its own pauses.',
+    fieldLabel: 'Minutes',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+  },
+  rounding: {
+    title: 'Rounding',
+    message: 'Applies to new entries with a start and an end. Saved entries keep their hours.',
+    none: 'No rounding',
+    step: 'Up to the next {{minutes}} minutes',
+    examples: {
+      0: '1:07 h stays 1:07 h',
+      5: '1:07 h counts as 1:10 h',
+      15: '1:07 h counts as 1:15 h',
+    },
+  },
+  reportRecipient: {
+    title: 'Send reports to',
+    message: 'Filled in as the recipient when you mail times or a report.',
+    fieldLabel: 'E-mail address',
+    placeholder: 'office@example.com',
+  },
+  letterhead: {
+    title: 'Letterhead',
+    message:
+      'Printed on job sheets and timesheets, and passed on with the orders that you hand out.',
+    businessName: 'Business name',
+    businessContact: 'Contact line',
+    contactHint: 'Address, phone and e-mail, on one line',
+  },
+  orderNumber: {
+    title: 'Order numbers',
+    message: 'Existing orders keep their numbers. Once raised, the next number cannot be lowered.',
+    prefix: 'Prefix',
+    nextNumber: 'Next number',
+    next: 'Next: {{number}}',
+    preview: 'The next order will be {{number}}',
+  },
+  csvFormat: {
+    title: 'Table format',
+    message: 'Change this if your spreadsheet shows a mailed table in one column.',
+    comma: { label: 'Commas, decimal point', example: 'WO-0012,Tiling,1.50' },
+    semicolon: { label: 'Semicolons, decimal comma', example: 'WO-0012;Tiling;1,50' },
+  },
+  language: {
+    title: 'Language',
+    message: 'For the app, and for its mails, PDFs and notifications.',
+  },
+};

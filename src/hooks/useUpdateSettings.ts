@@ -1,0 +1,15 @@
+import { useCallback } from 'react';
+import type { Settings } from '../domain/profile/profileSchemas';
+import { updateSettings } from '../store/profile/profileThunks';
+import { useAppDispatch } from './useAppStore';
+import { useRunAction } from './useRunAction';
+
+/** Returns a function that stores some settings, and shows a failure. */
+export function useUpdateSettings() {
+  const dispatch = useAppDispatch();
+  const runAction = useRunAction();
+  return useCallback(
+    (settings: Partial<Settings>) => runAction(dispatch(updateSettings(settings))),
+    [dispatch, runAction],
+  );
+}

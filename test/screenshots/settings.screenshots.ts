@@ -1,0 +1,108 @@
+import { exportText } from '../factories/exportFiles';
+import { startOfficePhone } from '../factories/testPhone';
+import { startTimer } from '../../src/store/timer/timerThunks';
+import { defineScenario } from './harness/defineScenario';
+
+type Phone = Parameters<Parameters<typeof defineScenario>[2]>[0];
+
+async function openSettings({ page, t }: Phone, rowTitle?: string) {
+  await page.getByRole('button', { name: t('common.tabs.settings') }).click();
+  if (rowTitle) {
+    await page.getByRole('button', { name: rowTitle }).click();
+  }
+}
+
+async function startPhoneWithEntry() {
+  const phone = await startOfficePhone();
+  const orderId = await phone.createOrder();
+  await phone.addEntry(orderId);
+  return { phone, orderId };
+}
+
+async function createDataWithTimer() {
+  const { phone, orderId } = await startPhoneWithEntry();
+  await phone.dispatch(startTimer({ orderId, operationId: phone.getOperationId(orderId) }));
+  return phone.getData();
+}
+
+async function queueExportFile({ evaluate }: Phone, editText = (text: string) => text) {
+  const { phone } = await startPhoneWithEntry();
+  const file = { name: 'export.json', text: editText(await exportText(phone)) };
+  await evaluate(({ services }, queuedFile) => services.filePicker.queueFiles(queuedFile), file);
+}
+
+defineScenario('office', { data: 'office' }, phone => openSettings(phone));
+
+defineScenario('employee-end', { data: 'employee' }, async phone => {
+  await openSettings(phone);
+  await phone.page.getByText(/^Craftslip \d/).scrollIntoViewIfNeeded();
+});
+
+defineScenario('name-missing', { data: 'office' }, async phone => {
+  await openSettings(phone);
+  await phone.page.getByLabel(phone.t('settings.name')).fill('');
+});
+
+const SHEET_NAMES = [
+  'defaultBreak',
+  'rounding',
+  'reportRecipient',
+  'letterhead',
+  'orderNumber',
+  'csvFormat',
+  'language',
+] as const;
+
+SHEET_NAMES.forEach(name =>
+  defineScenario(name, { data: 'office' }, phone =>
+    openSettings(phone, phone.t(`settings.${name}.title`)),
+  ),
+);
+
+defineScenario('order-number-too-low', { data: 'office' }, async phone => {
+  const { page, t } = phone;
+  await openSettings(phone, t('settings.orderNumber.title'));
+  await page.getByLabel(t('settings.orderNumber.nextNumber')).fill('3');
+  await page.getByRole('button', { name: t('common.save') }).click();
+});
+
+defineScenario('export-progress', { data: 'office' }, async phone => {
+  await phone.evaluate(({ services }) => {
+    services.filePicker.saveFile = () => new Promise(() => {});
+  });
+  await openSettings(phone, phone.t('dataExport.export.title'));
+});
+
+defineScenario('restore', { data: 'office' }, async phone => {
+  await queueExportFile(phone);
+  await openSettings(phone, phone.t('dataExport.restore.title'));
+});
+
+defineScenario('restore-with-timer', { data: createDataWithTimer }, async phone => {
+  await queueExportFile(phone);
+  await openSettings(phone, phone.t('dataExport.restore.title'));
+});
+
+defineScenario('restore-refused', { data: 'office' }, async phone => {
+  await queueExportFile(phone, text => text.replace('"durationMin":240', '"durationMin":241'));
+  await openSettings(phone, phone.t('dataExport.restore.title'));
+});
+
+defineScenario('delete-all', { data: 'office' }, phone =>
+  openSettings(phone, phone.t('dataExport.deletion.title')),
+);
+
+defineScenario('delete-all-typed', { data: createDataWithTimer }, async phone => {
+  const { page, t } = phone;
+  await openSettings(phone, t('dataExport.deletion.title'));
+  await page.getByLabel(t('dataExport.deletion.fieldLabel', { word: 'DELETE' })).fill('DELETE');
+});
+
+defineScenario('privacy', { data: 'office' }, phone =>
+  openSettings(phone, phone.t('privacy.title')),
+);
+
+defineScenario('license', { data: 'office' }, async phone => {
+  await openSettings(phone, phone.t('privacy.title'));
+  await phone.page.getByRole('button', { name: 'Apache License' }).click();
+});
