@@ -1,0 +1,128 @@
+import { screen } from '@testing-library/react-native';
+import { markInvoiced } from '../../../src/store/orders/orderThunks';
+import { startPhonesWithOrder, type TestPhone } from '../../factories/testPhone';
+import { pickTime } from '../../pickers';
+import { restartApp } from '../../renderApp';
+
+async function openEditor(phone: TestPhone, rowName: string | RegExp = 'Add entry') {
+  const app = await restartApp(phone);
+  const press = async (name: string | RegExp, role = 'button') =>
+    app.user.press(await screen.findByRole(role, { name }));
+  await press(/Miller family/);
+  await press(rowName);
+  return { ...app, press };
+}
+
+async function pickInterval(start: string, end: string) {
+  await pickTime('Start', start);
+  await pickTime('End', end);
+}
+
+test('saves an interval less the default break', async () => {
+  const { employee, orderId } = await startPhonesWithOrder({ defaultBreakMin: 30 });
+  const { press, getOrder } = await openEditor(employee);
+  await pickInterval('07:30', '12:00');
+  await press('Save entry');
+  expect(getOrder(orderId).entries).toMatchObject([{ breakMin: 30, durationMin: 240 }]);
+});
+
+test('explains the rounding before saving', async () => {
+  const { employee } = await startPhonesWithOrder({ roundingMin: 15 });
+  await openEditor(employee);
+  await pickInterval('12:00', '16:37');
+  expect(screen.getByText('4:37 worked, rounded up to 15 minutes')).toBeOnTheScreen();
+});
+
+test('shows how a typed duration is read', async () => {
+  const { employee } = await startPhonesWithOrder();
+  const { press, user } = await openEditor(employee);
+  await press('Duration only', 'radio');
+  await user.type(screen.getByLabelText('Duration'), '1,5');
+  expect(screen.getByText('That is 1 h 30 min')).toBeOnTheScreen();
+});
+
+test('refuses an end before the start until Ends next day is on', async () => {
+  const { employee } = await startPhonesWithOrder();
+  const { press } = await openEditor(employee);
+  await pickInterval('22:00', '02:30');
+  await press('Save entry');
+  expect(screen.getByText('The end must be after the start')).toBeOnTheScreen();
+});
+
+test('saves a night shift when Ends next day is on', async () => {
+  const { employee, orderId } = await startPhonesWithOrder();
+  const { press, getOrder } = await openEditor(employee);
+  await pickInterval('22:00', '02:30');
+  await press('Ends next day', 'switch');
+  await press('Save entry');
+  expect(getOrder(orderId).entries).toMatchObject([{ end: '2027-01-14T02:30:00+01:00' }]);
+});
+
+test('lets the office record time under another name', async () => {
+  const { office, orderId } = await startPhonesWithOrder();
+  const { press, user, getOrder } = await openEditor(office);
+  await user.clear(screen.getByLabelText('Employee'));
+  await press('Alex');
+  await pickInterval('08:00', '09:00');
+  await press('Save entry');
+  expect(getOrder(orderId).entries).toMatchObject([{ employeeName: 'Alex' }]);
+});
+
+test('saves a material whose quantity is typed with a comma', async () => {
+  const { employee, orderId } = await startPhonesWithOrder();
+  await employee.addEntry(orderId);
+  const { press, user, getOrder } = await openEditor(employee, /08:00–12:00/);
+  await press('Add material');
+  await user.type(screen.getByLabelText('Material'), 'Grout');
+  await user.paste(screen.getByLabelText('Quantity'), '2,5');
+  await press('kg');
+  await press('Add');
+  await press('Save entry');
+  expect(getOrder(orderId).entries[0]?.materials).toEqual([
+    { name: 'Grout', quantity: 2.5, unit: 'kg' },
+  ]);
+});
+
+test('fills in the unit of a suggested material', async () => {
+  const { employee, orderId } = await startPhonesWithOrder();
+  await employee.addEntry(orderId, { materials: [{ name: 'Grout', quantity: 1, unit: 'bag' }] });
+  const { press } = await openEditor(employee);
+  await press('Add material');
+  await press('Grout');
+  expect(screen.getByLabelText('Unit')).toHaveDisplayValue('bag');
+});
+
+test('keeps the typed values when the write fails', async () => {
+  const { employee } = await startPhonesWithOrder();
+  const { press, services } = await openEditor(employee);
+  await pickInterval('08:00', '09:00');
+  services.keyValueStore.failNextWrite();
+  await press('Save entry');
+  await press('OK');
+  expect(screen.getByRole('button', { name: 'End, 09:00' })).toBeOnTheScreen();
+});
+
+test('asks before a changed form is closed', async () => {
+  const { employee } = await startPhonesWithOrder();
+  const { press } = await openEditor(employee);
+  await pickTime('Start', '08:00');
+  await press('Close');
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('deletes an entry after a confirmation', async () => {
+  const { employee, orderId } = await startPhonesWithOrder();
+  await employee.addEntry(orderId);
+  const { press, getOrder } = await openEditor(employee, /08:00–12:00/);
+  await press('Delete');
+  await press('Delete entry');
+  expect(getOrder(orderId).entries).toEqual([]);
+});
+
+test('shows an invoiced entry as read-only', async () => {
+  const { office, orderId } = await startPhonesWithOrder();
+  await office.addEntry(orderId);
+  await office.dispatch(markInvoiced(orderId));
+  await openEditor(office, /08:00–12:00/);
+  expect(screen.getByText('Marked as invoiced: Today, 08:00.')).toBeOnTheScreen();
+});
