@@ -1,5 +1,86 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { OperationsField } from '../components/orderEditor/OperationsField';
+import { OrderDetailsFields } from '../components/orderEditor/OrderDetailsFields';
+import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/layout/Screen';
+import { findOperationRemovalError } from '../domain/orders/operations';
+import {
+  EMPTY_ORDER_FORM_VALUES,
+  toDuplicateFormValues,
+  toOrderFormValues,
+} from '../domain/orders/orderForm';
+import { orderFormSchema, type OrderFormValues } from '../domain/orders/orderSchemas';
+import { useAppStore } from '../hooks/useAppStore';
+import { useRunAction } from '../hooks/useRunAction';
+import { useServices } from '../hooks/useServices';
+import { useSnackbar } from '../hooks/useSnackbar';
+import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
+import { createOrder, updateOrder } from '../store/orders/orderThunks';
+import { selectOrderById, selectTimer } from '../store/selectors';
+import type { RootScreenProps } from '../types/navigation';
 
-export function OrderEditorScreen() {
-  return <Screen title="OrderEditor" />;
+export function OrderEditorScreen({ navigation, route }: RootScreenProps<'OrderEditor'>) {
+  const { orderId, templateOrderId } = route.params ?? {};
+  const { t } = useTranslation();
+  const { dispatch, getState } = useAppStore();
+  const { createId } = useServices();
+  const runAction = useRunAction();
+  const showSnackbar = useSnackbar();
+  const findOrder = (id?: string) => (id ? selectOrderById(getState(), id) : undefined);
+  const [defaultValues] = useState(createDefaultValues);
+  const form = useForm({ resolver: valibotResolver(orderFormSchema), defaultValues });
+  const { isDirty } = form.formState;
+  const { allowLeaving } = useUnsavedChangesGuard(isDirty);
+
+  function createDefaultValues(): OrderFormValues {
+    const order = findOrder(orderId ?? templateOrderId)?.order;
+    if (!order) {
+      return EMPTY_ORDER_FORM_VALUES;
+    }
+    return orderId ? toOrderFormValues(order) : toDuplicateFormValues(order, createId);
+  }
+
+  function findRemovalError(operationId: string) {
+    const aggregate = findOrder(orderId);
+    return aggregate
+      ? findOperationRemovalError(aggregate, operationId, selectTimer(getState()))
+      : null;
+  }
+
+  async function saveNewOrder(values: OrderFormValues) {
+    const result = await runAction(dispatch(createOrder(values)));
+    if (result.ok) {
+      allowLeaving();
+      showSnackbar(t('orderEditor.saved'));
+      navigation.replace('OrderDetail', { orderId: result.value });
+    }
+  }
+
+  async function saveChanges(id: string, values: OrderFormValues) {
+    const isOnOtherPhone = findOrder(id)?.order.status === 'handed_out';
+    const result = await runAction(dispatch(updateOrder(id, values)));
+    if (result.ok) {
+      allowLeaving();
+      showSnackbar(t(isOnOtherPhone ? 'orderEditor.savedHandOutAgain' : 'orderEditor.saved'));
+      navigation.goBack();
+    }
+  }
+
+  const handleSavePress = form.handleSubmit(values =>
+    orderId ? saveChanges(orderId, values) : saveNewOrder(values),
+  );
+
+  return (
+    <Screen
+      title={t(orderId ? 'orderEditor.editTitle' : 'orderEditor.newTitle')}
+      leading="close"
+      footer={<Button label={t('orderEditor.save')} onPress={handleSavePress} />}
+    >
+      <OrderDetailsFields form={form} />
+      <OperationsField control={form.control} findRemovalError={findRemovalError} />
+    </Screen>
+  );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/metrics';
 
@@ -6,14 +6,16 @@ interface ChipRowProps {
   children: ReactNode;
   /** Scrolls sideways across the screen's margins, instead of wrapping. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
-export function ChipRow({ children, isScrollable }: ChipRowProps) {
+export function ChipRow({ children, isScrollable, scrollRef }: ChipRowProps) {
   if (!isScrollable) {
     return <View style={[styles.row, styles.wrapping]}>{children}</View>;
   }
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,3 +1,34 @@
 import type { orderEditor as english } from '../en/orderEditor';
 
-export const orderEditor: typeof english = {};
+export const orderEditor: typeof english = {
+  newTitle: 'Neuer Auftrag',
+  editTitle: 'Auftrag bearbeiten',
+  title: 'Titel',
+  titlePlaceholder: 'Was ist zu tun?',
+  customer: 'Kunde',
+  siteAddress: 'Baustelle',
+  customerPhone: 'Telefon des Kunden',
+  dueDate: 'Termin',
+  assignee: 'Mitarbeiter',
+  notes: 'Hinweise',
+  notesPlaceholder: 'Schlüssel, Parken, Ansprechpartner',
+  notesHint: 'Der Mitarbeiter sieht diese Hinweise, der Kunde nicht.',
+  optional: 'Optional',
+  operations: 'Arbeitsgänge',
+  addOperation: 'Arbeitsgang hinzufügen',
+  noPlannedHours: 'Keine Planstunden',
+  moveUp: '{{name}} nach oben',
+  moveDown: '{{name}} nach unten',
+  save: 'Auftrag speichern',
+  saved: 'Auftrag gespeichert',
+  savedHandOutAgain: 'Gespeichert. Bitte erneut ausgeben, damit die Änderungen ankommen',
+  operation: {
+    newTitle: 'Neuer Arbeitsgang',
+    editTitle: 'Arbeitsgang bearbeiten',
+    name: 'Bezeichnung',
+    namePlaceholder: 'Ein Schritt des Auftrags',
+    plannedHours: 'Planstunden',
+    description: 'Beschreibung',
+    addAnother: 'Noch einer',
+  },
+};

@@ -1,3 +1,45 @@
 import type { orders as english } from '../en/orders';
 
-export const orders: typeof english = {};
+export const orders: typeof english = {
+  title: 'Aufträge',
+  search: 'Auftrag, Kunde, Baustelle',
+  create: 'Auftrag anlegen',
+  scanOrImport: 'Auftrag einlesen',
+  noDueDate: 'Kein Termin',
+  readyToInvoice: 'Abzurechnen',
+  thisWeek: 'Diese Woche',
+  continue: 'Weiter mit {{operation}}',
+  unsentEntries_one: '{{count}} Eintrag noch nicht gesendet',
+  unsentEntries_other: '{{count}} Einträge noch nicht gesendet',
+  unsentChanges_one: '{{count}} Änderung noch nicht gesendet',
+  unsentChanges_other: '{{count}} Änderungen noch nicht gesendet',
+  empty: {
+    title: 'Noch keine Aufträge',
+    office: 'Legen Sie einen Auftrag an und geben Sie ihn per QR-Code oder E-Mail aus.',
+    employee: 'Scannen Sie den Code auf dem Büro-Handy oder öffnen Sie die Datei aus der E-Mail.',
+  },
+  noMatch: {
+    title: 'Keine passenden Aufträge',
+    message: 'Versuchen Sie ein anderes Wort oder einen anderen Status.',
+    archivedMessage: 'Archivierte Aufträge stehen in einer eigenen Liste.',
+    showAll: 'Alle Aufträge zeigen',
+    showArchived: 'Archiv zeigen',
+  },
+  menu: {
+    title: 'Anlegen oder einlesen',
+    createDescription: 'Kunde, Baustelle und Arbeitsgänge',
+    scan: 'Code scannen',
+    scanDescriptions: {
+      office: 'Zeiten vom Handy eines Mitarbeiters',
+      employee: 'Einen Auftrag vom Büro-Handy',
+    },
+    chooseFile: 'Datei wählen',
+    chooseFileDescription: 'Eine .whorder-Datei aus einer E-Mail',
+  },
+  damaged: {
+    title_one: '{{count}} gespeicherter Datensatz ist beschädigt',
+    title_other: '{{count}} gespeicherte Datensätze sind beschädigt',
+    message:
+      'Alles andere ist in Ordnung, aber bitte prüfen Sie die Stunden. Erneutes Einlesen einer Auftrags- oder Zeitendatei holt ihren Inhalt zurück, und ein Export bewahrt den beschädigten Text auf.',
+  },
+};

@@ -1,3 +1,11 @@
 import type { welcome as english } from '../en/welcome';
 
-export const welcome: typeof english = {};
+export const welcome: typeof english = {
+  headline: 'Aufträge und Stunden, ohne Zettelwirtschaft.',
+  promise:
+    'Craftslip arbeitet offline und braucht kein Konto. Ihre Daten bleiben auf diesem Handy.',
+  roleQuestion: 'Wofür nutzen Sie die App?',
+  roles: { office: 'Aufträge anlegen, Stunden sammeln', employee: 'Meine Zeit vor Ort erfassen' },
+  name: 'Ihr Name',
+  start: 'Loslegen',
+};

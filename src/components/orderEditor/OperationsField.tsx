@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../constants/limits';
+import { sumPlannedMinutes } from '../../domain/orders/operations';
+import type { OperationInput, OrderFormValues } from '../../domain/orders/orderSchemas';
+import { formatMinutes } from '../../domain/time/durationText';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useServices } from '../../hooks/useServices';
+import type { AppError } from '../../types/result';
+import { FieldError } from '../ui/fields/FieldError';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/RowGroup';
+import { SectionHeader } from '../ui/SectionHeader';
+import { OperationRow } from './OperationRow';
+import { OperationSheet } from './OperationSheet';
+
+interface OperationsFieldProps {
+  control: Control<OrderFormValues>;
+  findRemovalError(operationId: string): AppError | null;
+}
+
+export function OperationsField({ control, findRemovalError }: OperationsFieldProps) {
+  const { t } = useTranslation();
+  const { createId } = useServices();
+  const { showError } = useFeedback();
+  const { field, fieldState } = useController({ control, name: 'operations' });
+  const [edited, setEdited] = useState<OperationInput | null>(null);
+  const operations = field.value;
+  const plannedMinutes = sumPlannedMinutes(operations);
+  const isEditedNew = !operations.some(({ id }) => id === edited?.id);
+
+  function openNewOperation(operationCount: number) {
+    if (operationCount < LIMITS.maxOperationCount) {
+      setEdited({ id: createId(), name: '', description: '', plannedHours: null });
+    } else {
+      showError({ code: 'tooManyOperations' });
+    }
+  }
+
+  function saveOperation(saved: OperationInput) {
+    field.onChange(
+      isEditedNew
+        ? [...operations, saved]
+        : operations.map(operation => (operation.id === saved.id ? saved : operation)),
+    );
+    setEdited(null);
+  }
+
+  function deleteOperation(operationId: string) {
+    const error = findRemovalError(operationId);
+    if (error) {
+      showError(error);
+      return;
+    }
+    field.onChange(operations.filter(({ id }) => id !== operationId));
+    setEdited(null);
+  }
+
+  function moveOperation(operation: OperationInput, targetIndex: number) {
+    const others = operations.filter(({ id }) => id !== operation.id);
+    field.onChange([...others.slice(0, targetIndex), operation, ...others.slice(targetIndex)]);
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('orderEditor.operations')}
+        detail={
+          plannedMinutes === null
+            ? undefined
+            : t('common.plannedHours', { duration: formatMinutes(plannedMinutes) })
+        }
+      />
+      <RowGroup>
+        {operations.map((operation, index) => (
+          <OperationRow
+            key={operation.id}
+            operation={operation}
+            isFirst={index === 0}
+            isLast={index === operations.length - 1}
+            onPress={() => setEdited(operation)}
+            onMove={step => moveOperation(operation, index + step)}
+            onDelete={() => deleteOperation(operation.id)}
+          />
+        ))}
+        <ListRow
+          title={t('orderEditor.addOperation')}
+          titleColor="primary"
+          icon="plus"
+          hasChevron={false}
+          onPress={() => openNewOperation(operations.length)}
+        />
+      </RowGroup>
+      <FieldError error={fieldState.error} />
+      {edited && (
+        <OperationSheet
+          operation={edited}
+          isNew={isEditedNew}
+          onSave={saveOperation}
+          onSaveAndAdd={operation => {
+            saveOperation(operation);
+            openNewOperation(operations.length + 1);
+          }}
+          onDelete={() => deleteOperation(edited.id)}
+          onClose={() => setEdited(null)}
+        />
+      )}
+    </>
+  );
+}

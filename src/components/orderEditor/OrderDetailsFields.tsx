@@ -1,0 +1,142 @@
+import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { OrderFormValues } from '../../domain/orders/orderSchemas';
+import { matchSuggestions } from '../../domain/suggestions/suggestions';
+import { useSuggestions } from '../../hooks/useSuggestions';
+import {
+  selectCustomerSuggestions,
+  selectEmployeeSuggestions,
+} from '../../store/suggestions/suggestionSelectors';
+import { spacing } from '../../theme/metrics';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import { DateField } from '../ui/fields/DateField';
+import { FieldRow } from '../ui/fields/FieldRow';
+import { FormTextField } from '../ui/fields/FormTextField';
+
+export function OrderDetailsFields({ form }: { form: UseFormReturn<OrderFormValues> }) {
+  const { t } = useTranslation();
+  const { control, getValues, setFocus, setValue } = form;
+  const customers = useSuggestions(selectCustomerSuggestions);
+  const employees = useSuggestions(selectEmployeeSuggestions);
+  const [customerName, assigneeName] = useWatch({
+    control,
+    name: ['customerName', 'assigneeName'],
+  });
+  const employeeNames = matchSuggestions(employees, assigneeName);
+
+  function fillField(
+    name: 'customerName' | 'siteAddress' | 'customerPhone' | 'assigneeName',
+    text: string,
+  ) {
+    setValue(name, text, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function handleCustomerPress(text: string) {
+    const earlierOrder = customers.find(suggestion => suggestion.text === text)?.value;
+    fillField('customerName', text);
+    fillField('siteAddress', getValues('siteAddress') || (earlierOrder?.siteAddress ?? ''));
+    fillField('customerPhone', getValues('customerPhone') || (earlierOrder?.customerPhone ?? ''));
+  }
+
+  function focusOnSubmit(name: keyof OrderFormValues) {
+    return {
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => setFocus(name),
+    } as const;
+  }
+
+  return (
+    <Card style={styles.card}>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('orderEditor.title')}
+        placeholder={t('orderEditor.titlePlaceholder')}
+        {...focusOnSubmit('customerName')}
+      />
+      <FormTextField
+        control={control}
+        name="customerName"
+        label={t('orderEditor.customer')}
+        icon="account-outline"
+        autoCapitalize="words"
+        autoCorrect={false}
+        suggestions={customerName.trim() === '' ? [] : matchSuggestions(customers, customerName)}
+        onSuggestionPress={handleCustomerPress}
+        {...focusOnSubmit('siteAddress')}
+      />
+      <FormTextField
+        control={control}
+        name="siteAddress"
+        label={t('orderEditor.siteAddress')}
+        icon="map-marker-outline"
+        autoCapitalize="words"
+        autoCorrect={false}
+        {...focusOnSubmit('customerPhone')}
+      />
+      <FormTextField
+        control={control}
+        name="customerPhone"
+        label={t('orderEditor.customerPhone')}
+        icon="phone-outline"
+        placeholder={t('orderEditor.optional')}
+        inputMode="tel"
+        returnKeyType="done"
+      />
+      <FieldRow>
+        <Controller
+          control={control}
+          name="dueDate"
+          render={({ field, fieldState }) => (
+            <DateField
+              label={t('orderEditor.dueDate')}
+              placeholder={t('common.none')}
+              isCompact
+              value={field.value}
+              onChange={field.onChange}
+              onClear={() => field.onChange(null)}
+              error={fieldState.error}
+            />
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="assigneeName"
+          label={t('orderEditor.assignee')}
+          icon="account-hard-hat-outline"
+          autoCapitalize="words"
+          autoCorrect={false}
+          {...focusOnSubmit('notes')}
+        />
+      </FieldRow>
+      {employeeNames.length > 0 && (
+        <ChipRow isScrollable>
+          {employeeNames.map(name => (
+            <Chip
+              key={name}
+              label={name}
+              icon="account-hard-hat-outline"
+              onPress={() => fillField('assigneeName', name)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t('orderEditor.notes')}
+        placeholder={t('orderEditor.notesPlaceholder')}
+        hint={t('orderEditor.notesHint')}
+        multiline
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+});

@@ -1,0 +1,104 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { countOverdueDays } from '../../domain/orders/dueDate';
+import { formatMinutes } from '../../domain/time/durationText';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
+import { spacing } from '../../theme/metrics';
+import type { OrderAggregate } from '../../types/order';
+import { Card } from '../ui/Card';
+import { ProgressBar } from '../ui/ProgressBar';
+import { StatusPill } from '../ui/StatusPill';
+import { Text } from '../ui/Text';
+
+interface OrderCardProps {
+  aggregate: OrderAggregate;
+  showsAssignee: boolean;
+  onPress(orderId: string): void;
+}
+
+function joinTexts(texts: (string | false)[], separator: string): string {
+  return texts.filter(Boolean).join(separator);
+}
+
+export const OrderCard = memo(function OrderCardContent({
+  aggregate: { order, summary },
+  showsAssignee,
+  onPress,
+}: OrderCardProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const overdueDayCount = countOverdueDays(order, useToday());
+  const { recordedMinutes, plannedMinutes } = summary;
+  const isOverdue = overdueDayCount > 0;
+  const isOverPlan = plannedMinutes !== null && recordedMinutes > plannedMinutes;
+
+  const reference = joinTexts([order.number, showsAssignee && order.assigneeName], ' · ');
+  const customer = joinTexts([order.customerName, order.siteAddress], ' · ');
+  const dueDate = order.dueDate
+    ? t('common.dueDate', { date: formatDate(order.dueDate) })
+    : t('orders.noDueDate');
+  const dueText = isOverdue ? t('orderDetail.overdue', { count: overdueDayCount }) : dueDate;
+  const recorded = formatMinutes(recordedMinutes);
+  const planned =
+    plannedMinutes === null
+      ? t('common.hourUnit')
+      : t('orderDetail.operations.ofPlanned', { duration: formatMinutes(plannedMinutes) });
+  const status = t(`common.statuses.${order.status}`);
+  const label = [reference, order.title, customer, status, dueText, `${recorded} ${planned}`];
+
+  return (
+    <Card label={label.join(', ')} onPress={() => onPress(order.id)} style={styles.card}>
+      <View style={styles.row}>
+        <Text variant="label" numberOfLines={1} style={styles.reference}>
+          {reference}
+        </Text>
+        <StatusPill status={order.status} />
+      </View>
+      <Text variant="cardTitle" numberOfLines={2}>
+        {order.title}
+      </Text>
+      <Text variant="caption" numberOfLines={2}>
+        {customer}
+      </Text>
+      <View style={[styles.row, styles.figures]}>
+        <Text
+          variant={isOverdue ? 'captionStrong' : 'caption'}
+          color={isOverdue ? 'error' : undefined}
+        >
+          {dueText}
+        </Text>
+        <Text variant="caption">
+          <Text variant="rowTitle" color={isOverPlan ? 'warning' : 'heading'}>
+            {recorded}
+          </Text>{' '}
+          {planned}
+        </Text>
+      </View>
+      {plannedMinutes !== null && (
+        <View aria-hidden style={styles.progress}>
+          <ProgressBar
+            label={`${recorded} ${planned}`}
+            progress={recordedMinutes / plannedMinutes}
+            isWarning={isOverPlan}
+          />
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 2, paddingVertical: 14 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  reference: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  figures: { marginTop: 6 },
+  progress: { marginTop: spacing.xs },
+});

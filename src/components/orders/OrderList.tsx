@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { StatusFilter } from '../../domain/orderList/filterOrders';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectListedOrders, selectStatusCounts } from '../../store/orderList/orderListSelectors';
+import { spacing } from '../../theme/metrics';
+import { DamagedRecordsBanner } from '../common/DamagedRecordsBanner';
+import { EmptyState } from '../common/EmptyState';
+import { ExportReminderBanner } from '../dataExport/ExportReminderBanner';
+import { FAB_CLEARANCE } from '../ui/Fab';
+import { SearchField } from '../ui/fields/SearchField';
+import { EmployeeSummaryCard } from './EmployeeSummaryCard';
+import { OfficeSummaryCard } from './OfficeSummaryCard';
+import { OrderCard } from './OrderCard';
+import { StatusChips } from './StatusChips';
+
+export function OrderList({ isOffice }: { isOffice: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<StatusFilter>('all');
+  const orders = useAppSelector(state => selectListedOrders(state, query, filter));
+  const counts = useAppSelector(state => selectStatusCounts(state, query));
+  const openOrder = useCallback(
+    (orderId: string) => navigation.navigate('OrderDetail', { orderId }),
+    [navigation],
+  );
+
+  function showOrders(nextFilter: StatusFilter) {
+    setQuery('');
+    setFilter(nextFilter);
+  }
+
+  const isOnlyArchived = filter === 'all' && counts.archived > 0;
+  const emptyAction = isOnlyArchived
+    ? { label: t('orders.noMatch.showArchived'), onPress: () => setFilter('archived') }
+    : { label: t('orders.noMatch.showAll'), onPress: () => showOrders('all') };
+
+  return (
+    <FlatList
+      data={orders}
+      keyExtractor={({ order }) => order.id}
+      renderItem={({ item }) => (
+        <OrderCard aggregate={item} showsAssignee={isOffice} onPress={openOrder} />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <DamagedRecordsBanner />
+          <ExportReminderBanner />
+          {isOffice ? (
+            <OfficeSummaryCard onPress={() => showOrders('done')} />
+          ) : (
+            <EmployeeSummaryCard />
+          )}
+          <SearchField label={t('orders.search')} value={query} onChangeText={setQuery} />
+          <StatusChips counts={counts} value={filter} onChange={setFilter} />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="clipboard-text-search-outline"
+          tone="neutral"
+          title={t('orders.noMatch.title')}
+          message={t(isOnlyArchived ? 'orders.noMatch.archivedMessage' : 'orders.noMatch.message')}
+          action={{ ...emptyAction, variant: 'outline' }}
+        />
+      }
+      initialNumToRender={6}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: FAB_CLEARANCE },
+  header: { gap: spacing.md },
+});

@@ -1,0 +1,59 @@
+import type { OrderAggregate, WorkOrder } from '../../types/order';
+import type { IsoDate } from '../../types/time';
+import type { TimeEntry } from '../../types/timeEntry';
+import { isOwnEntry, sumDurationMinutes } from '../entries/entryState';
+import { getWeekRange } from '../time/calendar';
+import { getLocalDate } from '../time/timestamps';
+
+export function summarizeReadyToInvoice(orders: readonly OrderAggregate[]) {
+  const doneOrders = orders.filter(({ order }) => order.status === 'done');
+  return {
+    orderCount: doneOrders.length,
+    minutes: doneOrders.reduce((sum, { summary }) => sum + summary.uninvoicedMinutes, 0),
+  };
+}
+
+export function countUnsent(orders: readonly OrderAggregate[]) {
+  const summaries = orders
+    .filter(({ summary }) => summary.unsentChangeCount > 0)
+    .map(({ summary }) => summary);
+  return {
+    entryCount: summaries.reduce((sum, summary) => sum + summary.unsentEntryCount, 0),
+    changeCount: summaries.reduce((sum, summary) => sum + summary.unsentChangeCount, 0),
+  };
+}
+
+/** Sums the entries that this device recorded on `today` and in its ISO week. */
+export function sumOwnMinutes(orders: readonly OrderAggregate[], today: IsoDate) {
+  const { firstDate, lastDate } = getWeekRange(today);
+  const weekEntries = orders
+    .filter(({ summary }) => summary.lastEntryDate !== null && summary.lastEntryDate >= firstDate)
+    .flatMap(({ entries }) => entries.filter(entry => entry.start >= firstDate))
+    .filter(entry => isOwnEntry(entry) && getLocalDate(entry.start) <= lastDate);
+  return {
+    todayMinutes: sumDurationMinutes(weekEntries.filter(({ start }) => start.startsWith(today))),
+    weekMinutes: sumDurationMinutes(weekEntries),
+  };
+}
+
+export interface LastWork {
+  order: WorkOrder;
+  entry: TimeEntry;
+}
+
+/** Returns the user's latest entry on an order in progress, whose operation Continue starts. */
+export function findLastWork(
+  orders: readonly OrderAggregate[],
+  displayName: string,
+): LastWork | undefined {
+  const isUsersEntry = (entry: TimeEntry) =>
+    isOwnEntry(entry) && entry.employeeName === displayName;
+  let lastWork: LastWork | undefined;
+  orders.forEach(({ order, entries }) => {
+    const entry = order.status === 'in_progress' && entries.findLast(isUsersEntry);
+    if (entry && entry.start > (lastWork?.entry.start ?? '')) {
+      lastWork = { order, entry };
+    }
+  });
+  return lastWork;
+}
