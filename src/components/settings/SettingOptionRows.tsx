@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { resolveLanguage } from '../../i18n/translator';
@@ -6,7 +7,13 @@ import { getDeviceCsvFormat } from '../../store/files/getDocumentContext';
 import type { CsvFormat, Language, RoundingMin } from '../../types/profile';
 import { OptionRow } from './OptionRow';
 
-const ROUNDING_STEPS = [5, 15] as const;
+const EXAMPLE_WORKED_MINUTES = 67;
+const ROUNDING_EXAMPLES = [
+  { roundingMin: 0, countedMinutes: 67 },
+  { roundingMin: 5, countedMinutes: 70 },
+  { roundingMin: 15, countedMinutes: 75 },
+] as const;
+
 const CSV_FORMATS: readonly CsvFormat[] = ['comma', 'semicolon'];
 
 /** Each language has its own name, so that it can be found from any other. */
@@ -14,6 +21,7 @@ const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', de: 'Deutsch' 
 
 export function RoundingRow({ value }: { value: RoundingMin }) {
   const { t } = useTranslation();
+  const { formatHours } = useFormatters();
   const updateSettings = useUpdateSettings();
   return (
     <OptionRow<RoundingMin>
@@ -21,18 +29,17 @@ export function RoundingRow({ value }: { value: RoundingMin }) {
       message={t('settings.rounding.message')}
       icon="clock-check-outline"
       tone="info"
-      options={[
-        {
-          value: 0,
-          label: t('settings.rounding.none'),
-          description: t('settings.rounding.examples.0'),
-        },
-        ...ROUNDING_STEPS.map(minutes => ({
-          value: minutes,
-          label: t('settings.rounding.step', { minutes }),
-          description: t(`settings.rounding.examples.${minutes}`),
-        })),
-      ]}
+      options={ROUNDING_EXAMPLES.map(({ roundingMin, countedMinutes }) => ({
+        value: roundingMin,
+        label:
+          roundingMin === 0
+            ? t('settings.rounding.none')
+            : t('settings.rounding.step', { minutes: roundingMin }),
+        description: t('settings.rounding.example', {
+          worked: formatHours(EXAMPLE_WORKED_MINUTES),
+          counted: formatHours(countedMinutes),
+        }),
+      }))}
       value={value}
       onChange={roundingMin => updateSettings({ roundingMin })}
     />

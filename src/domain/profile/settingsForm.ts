@@ -8,7 +8,11 @@ const fields = settingsSchema.entries;
 /** The settings that are typed in a sheet, as text. */
 export const settingsFormSchema = v.object({
   defaultBreakMin: v.pipe(v.string(), v.transform(parseDigits), fields.defaultBreakMin),
-  reportEmail: v.pipe(v.string(), fields.reportEmail),
+  reportEmail: v.pipe(
+    v.string(),
+    v.transform(text => text || null),
+    fields.reportEmail,
+  ),
   businessName: fields.businessName,
   businessContact: fields.businessContact,
   orderNumberPrefix: fields.orderNumberPrefix,

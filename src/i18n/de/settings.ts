@@ -28,11 +28,7 @@ export const settings: typeof english = {
       'Gilt für neue Einträge mit Beginn und Ende. Gespeicherte Einträge behalten ihre Stunden.',
     none: 'Keine Rundung',
     step: 'Auf {{minutes}} Minuten aufrunden',
-    examples: {
-      0: '1:07 h bleibt 1:07 h',
-      5: '1:07 h zählt als 1:10 h',
-      15: '1:07 h zählt als 1:15 h',
-    },
+    example: '{{worked}} zählt als {{counted}}',
   },
   reportRecipient: {
     title: 'Berichte senden an',

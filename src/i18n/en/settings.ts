@@ -24,11 +24,7 @@ export const settings = {
     message: 'Applies to new entries with a start and an end. Saved entries keep their hours.',
     none: 'No rounding',
     step: 'Up to the next {{minutes}} minutes',
-    examples: {
-      0: '1:07 h stays 1:07 h',
-      5: '1:07 h counts as 1:10 h',
-      15: '1:07 h counts as 1:15 h',
-    },
+    example: '{{worked}} counts as {{counted}}',
   },
   reportRecipient: {
     title: 'Send reports to',
