@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatSignedAt } from '../../documents/pdf/sheetText';
 import { sumDurationMinutes } from '../../domain/entries/entryState';
+import { requiresSending } from '../../domain/orders/orderActions';
 import { getSignatureCoverage } from '../../domain/signatures/signatureCoverage';
 import { isUnsentSignature } from '../../domain/transfer/unsentChanges';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -33,10 +34,11 @@ export function SignatureCard({ signature, aggregate }: SignatureCardProps) {
   const runAction = useRunAction();
   const showSnackbar = useSnackbar();
   const { requestConfirmation } = useFeedback();
-  const isEmployee = useAppSelector(state => selectProfile(state)?.role === 'employee');
+  const role = useAppSelector(state => selectProfile(state)?.role);
   const { order, entries, summary } = aggregate;
   const coverage = useMemo(() => getSignatureCoverage(signature, entries), [signature, entries]);
   const isUnsent = isUnsentSignature(signature);
+  const awaitsSending = isUnsent && role !== undefined && requiresSending(order, role);
   const name = signature.signerName;
 
   async function handleRemovePress() {
@@ -75,7 +77,7 @@ export function SignatureCard({ signature, aggregate }: SignatureCardProps) {
         ) : (
           <Pill label={t('signature.changed')} tone="warning" />
         )}
-        {isUnsent && isEmployee && <Pill label={t('signature.notSent')} tone="warning" />}
+        {awaitsSending && <Pill label={t('signature.notSent')} tone="warning" />}
         {signature.sentAt !== null && <Pill label={t('signature.sent')} tone="info" />}
       </View>
       <Text variant="caption">

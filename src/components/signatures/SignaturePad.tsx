@@ -19,6 +19,7 @@ export function SignaturePad({ path, isInvalid, onStrokeEnd }: SignaturePadProps
   const { t } = useTranslation();
   const colors = useColors();
   const { activePath, responderProps } = useStrokeResponder(onStrokeEnd);
+  const hasInk = path !== '' || activePath !== '';
 
   return (
     <View style={[styles.frame, { borderColor: isInvalid ? colors.error : colors.accent }]}>
@@ -30,7 +31,12 @@ export function SignaturePad({ path, isInvalid, onStrokeEnd }: SignaturePadProps
         {...responderProps}
       >
         <View style={styles.baseline}>
-          <Text variant="caption" isCentered maxFontSizeMultiplier={1.2} style={styles.hint}>
+          <Text
+            variant="caption"
+            isCentered
+            maxFontSizeMultiplier={1.2}
+            style={[styles.hint, hasInk && styles.hidden]}
+          >
             {t('signature.padHint')}
           </Text>
         </View>
@@ -63,5 +69,6 @@ const styles = StyleSheet.create({
     borderColor: lightColors.switchTrack,
     pointerEvents: 'none',
   },
+  hidden: { opacity: 0 },
   hint: { color: lightColors.secondaryText, userSelect: 'none' },
 });

@@ -35,7 +35,7 @@ export const pdf: typeof english = {
     material: 'Material',
     quantity: 'Menge',
   },
-  share: 'PDF teilen',
+  share: 'Teilen',
   email: 'E-Mail',
   mailSubject: 'Arbeitsnachweis {{number}}: {{title}}',
   mailBody:

@@ -7,7 +7,8 @@ export const signature: typeof english = {
   signHere: 'Hier unterschreiben',
   padLabel: 'Unterschriftsfeld',
   padHint: 'Mit dem Finger unterschreiben',
-  statement: 'Ich, {{name}}, bestätige die gezeigten Arbeiten, Stunden und Materialien.',
+  statement:
+    'Ich, {{name}}, bestätige die gezeigten Arbeiten, das Material und insgesamt {{hours}}.',
   clear: 'Löschen',
   save: 'Speichern',
   saved: 'Unterschrift gespeichert',

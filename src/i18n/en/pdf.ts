@@ -33,7 +33,7 @@ export const pdf = {
     material: 'Material',
     quantity: 'Quantity',
   },
-  share: 'Share PDF',
+  share: 'Share',
   email: 'E-mail',
   mailSubject: 'Job sheet {{number}}: {{title}}',
   mailBody:

@@ -1,11 +1,11 @@
 export const signature = {
-  title: 'Customer signature',
+  title: 'Customer’s signature',
   signerName: 'Name of the person who signs',
   continue: 'Continue to sign',
   signHere: 'Sign here',
   padLabel: 'Signature box',
   padHint: 'Sign with your finger',
-  statement: 'I, {{name}}, confirm the work, hours and materials shown.',
+  statement: 'I, {{name}}, confirm the work and materials shown, and {{hours}} in total.',
   clear: 'Clear',
   save: 'Save signature',
   saved: 'Signature saved',

@@ -8,6 +8,7 @@ import type { PdfRequest } from '../../services/PdfRenderer';
 import type { Services } from '../../services/Services';
 import type { OrderRecords } from '../../types/order';
 import type { Result } from '../../types/result';
+import { yieldToEventLoop } from '../../utils/mapInSlices';
 import { fail, succeed } from '../../utils/result';
 import { openMail } from '../files/openMail';
 import { selectRequiredProfile } from '../selectors';
@@ -43,6 +44,8 @@ export function renderJobSheetPdf(records: OrderRecords): PdfThunk {
     if (records.entries.length > LIMITS.maxPdfEntryCount) {
       return fail('jobSheetTooLong');
     }
+    // Lets the busy indicator appear before a long sheet blocks the JavaScript thread.
+    await yieldToEventLoop();
     const profile = selectRequiredProfile(getState());
     const context = getPdfContext(profile, services);
     const fileName = buildFileName([records.order.number, context.t('pdf.jobSheet')], 'pdf');

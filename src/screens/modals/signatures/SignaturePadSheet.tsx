@@ -46,9 +46,12 @@ export function SignaturePadSheet({
   return (
     <BottomSheet
       isVisible={isVisible}
-      overline={`${orderNumber} · ${formatHours(sumDurationMinutes(shownEntries))}`}
+      overline={orderNumber}
       title={t('signature.signHere')}
-      message={t('signature.statement', { name: signerName })}
+      message={t('signature.statement', {
+        name: signerName,
+        hours: formatHours(sumDurationMinutes(shownEntries)),
+      })}
       onClose={onClose}
       footer={
         <>
