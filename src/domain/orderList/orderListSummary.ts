@@ -50,7 +50,7 @@ export function findLastWork(
     isOwnEntry(entry) && entry.employeeName === displayName;
   let lastWork: LastWork | undefined;
   orders.forEach(({ order, entries }) => {
-    const entry = order.status === 'in_progress' && entries.findLast(isUsersEntry);
+    const entry = order.status === 'in_progress' && entries.filter(isUsersEntry).pop();
     if (entry && entry.start > (lastWork?.entry.start ?? '')) {
       lastWork = { order, entry };
     }
