@@ -3,8 +3,9 @@ import type { EntryFormValues } from '../../src/domain/entries/entryForm';
 import * as orderThunks from '../../src/store/orders/orderThunks';
 import { updateSettings } from '../../src/store/profile/profileThunks';
 import { startTimer, stopTimer } from '../../src/store/timer/timerThunks';
-import { addReminder, trySignOrder } from '../factories/allRecords';
 import { exportText, tryRestoreText } from '../factories/exportFiles';
+import { addReminder } from '../factories/reminders';
+import { trySignOrder } from '../factories/signatures';
 import { startPhone, startPhonesWithOrder, type TestPhone } from '../factories/testPhone';
 import { unwrap } from '../factories/unwrap';
 
@@ -88,7 +89,9 @@ const action = fc.oneof<fc.Arbitrary<Action>[]>(
         office.createOrder({ notes: text, siteAddress: text }),
   ),
   role.map(name => phones => trySignOrder(phones[name], phones.orderId)),
-  role.map(name => phones => addReminder(phones[name], phones.orderId)),
+  role.map(
+    name => phones => addReminder(phones[name], { repeat: 'daily', orderId: phones.orderId }),
+  ),
   fc.constant(({ employee, orderId }) => employee.dispatch(orderThunks.markDone(orderId))),
   fc.constant(transferTimes),
   fc.constant(async phones => {

@@ -106,3 +106,18 @@ defineScenario('license', { data: 'office' }, async phone => {
   await openSettings(phone, phone.t('privacy.title'));
   await phone.page.getByRole('button', { name: 'Apache License' }).click();
 });
+
+async function createUnexportedData() {
+  return (await startPhoneWithEntry()).phone.getData();
+}
+
+defineScenario(
+  'export-due',
+  { data: createUnexportedData, now: '2027-02-15T09:00:00+01:00' },
+  ({ page, t }) => page.getByRole('button', { name: t('dataExport.reminder.action') }).waitFor(),
+);
+
+defineScenario('restore-on-welcome', { data: 'fresh' }, async phone => {
+  await queueExportFile(phone);
+  await phone.page.getByRole('button', { name: phone.t('dataExport.restore.title') }).click();
+});

@@ -29,6 +29,10 @@ export function RestoreSheet({ dataExport, onConfirm, onClose }: RestoreSheetPro
   const discardsTimer = isTimerDiscarded(timer, dataExport);
   const { exportedAt, profile, reminders } = dataExport;
 
+  function toCountFigure(name: 'orders' | 'entries' | 'reminders', count: number) {
+    return { label: t(`dataExport.figures.${name}`, { count }), value: formatNumber(count) };
+  }
+
   return (
     <ConfirmSheet
       isVisible
@@ -46,10 +50,10 @@ export function RestoreSheet({ dataExport, onConfirm, onClose }: RestoreSheetPro
       {discardsTimer && <Banner tone="error" message={t('dataExport.restore.timerDiscarded')} />}
       <FigureTiles
         figures={[
-          { label: t('dataExport.figures.orders'), value: formatNumber(exported.orderCount) },
-          { label: t('dataExport.figures.entries'), value: formatNumber(exported.entryCount) },
+          toCountFigure('orders', exported.orderCount),
+          toCountFigure('entries', exported.entryCount),
           { label: t('dataExport.figures.recorded'), value: formatHours(exported.recordedMinutes) },
-          { label: t('dataExport.figures.reminders'), value: formatNumber(reminders.length) },
+          toCountFigure('reminders', reminders.length),
         ]}
       />
       {hasData && (

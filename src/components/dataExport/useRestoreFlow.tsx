@@ -10,11 +10,14 @@ import {
   restoreExport,
 } from '../../store/dataExport/restoreThunks';
 import type { DataExport } from '../../types/dataExport';
+import type { AppError } from '../../types/result';
 import { ProgressSheet } from './ProgressSheet';
+import { RefusalSheet } from './RefusalSheet';
 import { RestoreSheet } from './RestoreSheet';
 
 type RestoreStep =
   | { name: 'checking' | 'writing'; progress: number }
+  | { name: 'refused'; error: AppError }
   | { name: 'confirming'; dataExport: DataExport };
 
 /** The caller renders `restoreSheet`. */
@@ -32,8 +35,12 @@ export function useRestoreFlow() {
     }
     const onProgress = (progress: number) => setStep({ name: 'checking', progress });
     onProgress(0);
-    const read = await runAction(dispatch(readExportFile(picked.value, onProgress)));
-    setStep(read.ok ? { name: 'confirming', dataExport: read.value } : null);
+    const read = await dispatch(readExportFile(picked.value, onProgress));
+    setStep(
+      read.ok
+        ? { name: 'confirming', dataExport: read.value }
+        : { name: 'refused', error: read.error },
+    );
   });
 
   async function confirmRestore(dataExport: DataExport, mayDiscardTimer: boolean) {
@@ -50,19 +57,27 @@ export function useRestoreFlow() {
   }
 
   function renderStep(current: RestoreStep) {
-    return current.name === 'confirming' ? (
-      <RestoreSheet
-        dataExport={current.dataExport}
-        onConfirm={mayDiscardTimer => confirmRestore(current.dataExport, mayDiscardTimer)}
-        onClose={() => setStep(null)}
-      />
-    ) : (
-      <ProgressSheet
-        title={t(`dataExport.restore.${current.name}.title`)}
-        message={t(`dataExport.restore.${current.name}.message`)}
-        progress={current.progress}
-      />
-    );
+    const closeSheet = () => setStep(null);
+    switch (current.name) {
+      case 'refused':
+        return <RefusalSheet error={current.error} onRetry={startRestore} onClose={closeSheet} />;
+      case 'confirming':
+        return (
+          <RestoreSheet
+            dataExport={current.dataExport}
+            onConfirm={mayDiscardTimer => confirmRestore(current.dataExport, mayDiscardTimer)}
+            onClose={closeSheet}
+          />
+        );
+      default:
+        return (
+          <ProgressSheet
+            title={t(`dataExport.restore.${current.name}.title`)}
+            message={t(`dataExport.restore.${current.name}.message`)}
+            progress={current.progress}
+          />
+        );
+    }
   }
 
   return { startRestore, restoreSheet: step && renderStep(step) };

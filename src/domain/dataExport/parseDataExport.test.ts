@@ -150,6 +150,10 @@ describe('unusual data that the app can store', () => {
         damagedRecords: [{ key: `order/${UNKNOWN_ID}`, text: '{' }],
       },
     },
+    {
+      name: 'an entry that a time zone moved to 1899',
+      values: { [`${DURATION_ENTRY}.start`]: '1899-12-31T12:00:00-05:00' },
+    },
   ])('accepts $name', async ({ values }) => {
     expect(await parseDataExport(replaceValues(values))).toMatchObject({ ok: true });
   });

@@ -1,14 +1,17 @@
 import * as v from 'valibot';
-import { isValidDate } from '../time/calendar';
 
 // An export holds up to five timestamps per entry, each exactly as the app writes it. The schemas
 // for typed and imported timestamps accept more forms, and take several times as long.
 
 const DATE_TIME = String.raw`\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d`;
 
+/** Allows any year, because a time zone can move an accepted date out of the range of `isValidDate`. */
+function hasExistingDay(timestamp: string): boolean {
+  const day = Number(timestamp.slice(8, 10));
+  return day <= 28 || new Date(timestamp.slice(0, 10)).getUTCDate() === day;
+}
+
 function createTimestampSchema(pattern: RegExp) {
-  const hasExistingDay = (text: string) =>
-    text.slice(8, 10) <= '28' || isValidDate(text.slice(0, 10));
   return v.custom<string>(
     value => typeof value === 'string' && pattern.test(value) && hasExistingDay(value),
     'dateInvalid',

@@ -6,9 +6,9 @@ import type { RootState } from '../storeTypes';
 
 export const selectDataSummary = createSelector([selectOrders], summarizeData);
 
-/** Welcome can have orders behind it, when only the stored profile is damaged. */
+/** Welcome can have data behind it, when the stored profile is damaged. */
 export const selectHasData = ({ data }: RootState) =>
-  data.profile !== null || data.orders.length > 0;
+  data.profile !== null || data.orders.length > 0 || data.damagedRecords.length > 0;
 
 export const selectIsExportDue = (state: RootState, epochMs: number) =>
   isExportDue(state.data, epochMs);

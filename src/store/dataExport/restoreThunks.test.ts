@@ -1,5 +1,6 @@
-import { addReminder, startOfficeWithAllRecords } from '../../../test/factories/allRecords';
+import { startOfficeWithAllRecords } from '../../../test/factories/allRecords';
 import { exportText, tryRestoreText } from '../../../test/factories/exportFiles';
+import { addReminder } from '../../../test/factories/reminders';
 import { startOfficePhone, startPhone, type TestPhone } from '../../../test/factories/testPhone';
 import { unwrap } from '../../../test/factories/unwrap';
 import { waitForNotifications } from '../notifications/syncNotifications';
