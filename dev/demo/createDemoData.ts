@@ -1,6 +1,7 @@
 import type { Clock } from '../../src/services/Clock';
 import type { AppData } from '../../src/types/appData';
 import type { Role } from '../../src/types/profile';
+import { addDemoReminders } from './addDemoReminders';
 import { CLOSED_ORDERS } from './closedOrders';
 import { createDemoPhone } from './createDemoPhone';
 import { createDemoTimeline } from './createDemoTimeline';
@@ -44,5 +45,6 @@ export async function createDemoData(present: Clock): Promise<Record<Role, AppDa
   for (const demoOrder of DEMO_ORDERS) {
     await replayOrder({ timeline, office, employees, createId }, demoOrder);
   }
+  await addDemoReminders(alex, timeline);
   return { office: office.getData(), employee: alex.getData() };
 }

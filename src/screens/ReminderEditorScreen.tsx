@@ -88,11 +88,7 @@ export function ReminderEditorScreen({ navigation, route }: RootScreenProps<'Rem
         )
       }
       footer={
-        <Button
-          label={t('reminders.editor.save')}
-          icon="check"
-          onPress={() => handleSubmit(saveValues)()}
-        />
+        <Button label={t('common.save')} icon="check" onPress={() => handleSubmit(saveValues)()} />
       }
     >
       <Card style={styles.card}>

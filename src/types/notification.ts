@@ -1,4 +1,5 @@
 import type { AppError } from './result';
+import type { TimeEntry } from './timeEntry';
 import type { TimerTarget } from './timer';
 
 /** Plain text. */
@@ -25,6 +26,7 @@ export interface TimerActionPress {
 /** What the interface has to show after a press on a notification. */
 export type NotificationDestination =
   | { type: 'reminders' }
-  | { type: 'order'; orderId: string; savedMinutes?: number }
+  | { type: 'order'; orderId: string }
+  | { type: 'savedEntry'; entry: TimeEntry }
   | { type: 'timerReview'; nextTarget?: TimerTarget }
   | { type: 'error'; error: AppError };

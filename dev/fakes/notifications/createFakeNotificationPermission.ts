@@ -12,7 +12,7 @@ export interface FakeNotificationPermission extends NotificationPermission {
 
 export function createFakeNotificationPermission(): FakeNotificationPermission {
   const fake: FakeNotificationPermission = {
-    access: { permission: 'undetermined', isReminderChannelBlocked: false, hasExactAlarms: true },
+    access: { permission: 'granted', isReminderChannelBlocked: false, hasExactAlarms: true },
     dialogAnswer: 'granted',
     openedSettings: [],
     setAccess(changes) {

@@ -1,8 +1,11 @@
 import { useEffect } from 'react';
-import type { FakeServices } from '../../fakes/createFakeServices';
+import { syncNotifications } from '../../../src/store/notifications/syncNotifications';
+import type { NotificationAccess } from '../../../src/types/notification';
+import type { PreviewPhone } from '../world';
 import { Section, Toggle } from './controls';
 
-export function NotificationSection({ services }: { services: FakeServices }) {
+export function NotificationSection({ phone }: { phone: PreviewPhone }) {
+  const { services } = phone.handle;
   const { notificationPermission, notificationScheduler: scheduler, timerNotifier } = services;
   const timer = timerNotifier.notification;
 
@@ -11,14 +14,23 @@ export function NotificationSection({ services }: { services: FakeServices }) {
     scheduler.deliverDueNotifications();
   });
 
+  // Coming back from the phone's settings brings the app to the foreground, which synchronises.
+  function changeAccess(changes: Partial<NotificationAccess>) {
+    notificationPermission.setAccess(changes);
+    phone.handle.store.dispatch(syncNotifications());
+  }
+
   return (
     <Section title="Notifications">
       <Toggle
         label="Notifications are blocked"
         isOn={notificationPermission.access.permission === 'denied'}
-        onChange={isOn =>
-          notificationPermission.setAccess({ permission: isOn ? 'denied' : 'granted' })
-        }
+        onChange={isOn => changeAccess({ permission: isOn ? 'denied' : 'granted' })}
+      />
+      <Toggle
+        label="Exact alarms are off"
+        isOn={!notificationPermission.access.hasExactAlarms}
+        onChange={isOn => changeAccess({ hasExactAlarms: !isOn })}
       />
       {[...scheduler.scheduledReminders].map(([id, { title }]) => (
         <button key={id} onClick={() => scheduler.deliverNotification(id)}>
@@ -33,13 +45,14 @@ export function NotificationSection({ services }: { services: FakeServices }) {
       {timer && (
         <div className="row">
           <button onClick={timerNotifier.openNotification}>Tap the timer</button>
-          {timer.actions.map(({ action }) => (
+          {timer.actions.map(({ action, label }) => (
             <button key={action} onClick={() => timerNotifier.pressAction(action)}>
-              {action}
+              {label}
             </button>
           ))}
         </div>
       )}
+      {timerNotifier.alert && <p>{timerNotifier.alert.title}</p>}
     </Section>
   );
 }

@@ -40,7 +40,7 @@ export function PhoneSections({ phone, otherPhone }: PhoneSectionsProps) {
     <>
       <CameraSection phone={phone} otherPhone={otherPhone} />
       <MailSection phone={phone} otherPhone={otherPhone} />
-      <NotificationSection services={services} />
+      <NotificationSection phone={phone} />
       <Section title="Failures">
         {failures.map(({ label, isOn, setOn }) => (
           <Toggle

@@ -1,12 +1,13 @@
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { REMINDER_REPEATS, type ReminderFormValues } from '../../domain/reminders/reminderSchemas';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 import { DateField } from '../ui/fields/DateField';
 import { Field } from '../ui/fields/Field';
 import { FieldError } from '../ui/fields/FieldError';
 import { FieldRow } from '../ui/fields/FieldRow';
 import { TimeField } from '../ui/fields/TimeField';
-import { SegmentedControl } from '../ui/SegmentedControl';
 
 export function ReminderScheduleFields({ control }: { control: Control<ReminderFormValues> }) {
   const { t } = useTranslation();
@@ -17,17 +18,6 @@ export function ReminderScheduleFields({ control }: { control: Control<ReminderF
 
   return (
     <>
-      <Field label={t('reminders.editor.repeat')}>
-        <SegmentedControl
-          label={t('reminders.editor.repeat')}
-          options={REMINDER_REPEATS.map(value => ({
-            value,
-            label: t(`reminders.repeats.${value}`),
-          }))}
-          value={repeat.value}
-          onChange={repeat.onChange}
-        />
-      </Field>
       <FieldRow>
         <DateField
           isCompact
@@ -46,6 +36,18 @@ export function ReminderScheduleFields({ control }: { control: Control<ReminderF
         />
       </FieldRow>
       <FieldError error={fieldState.error} />
+      <Field label={t('reminders.editor.repeat')}>
+        <ChipRow>
+          {REMINDER_REPEATS.map(value => (
+            <Chip
+              key={value}
+              label={t(`reminders.repeats.${value}`)}
+              isSelected={value === repeat.value}
+              onPress={() => repeat.onChange(value)}
+            />
+          ))}
+        </ChipRow>
+      </Field>
     </>
   );
 }

@@ -25,11 +25,11 @@ export function useConfirmReminderSaved() {
       return;
     }
     const settingsAction = {
-      label: t('common.tabs.settings'),
+      label: t('reminders.allow'),
       onPress: () => dispatch(openNotificationSettings()),
     };
     showSnackbar(
-      t('reminders.savedButOff', { state: t(`reminders.states.${problem}`) }),
+      t(`reminders.savedButOff.${problem}`),
       problem === 'blocked' ? settingsAction : undefined,
     );
   };

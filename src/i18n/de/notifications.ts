@@ -4,12 +4,11 @@ export const notifications: typeof english = {
   reminderChannel: 'Erinnerungen',
   timerChannel: 'Laufende Stoppuhr',
   pause: 'Pause',
-  resume: 'Weiter',
+  resume: 'Fortsetzen',
   stop: 'Stopp',
   pausedTitle: 'Pausiert bei {{elapsed}} · {{operation}}',
   questionTitle: 'Soll die Stoppuhr noch laufen?',
   questionBody: 'Gestartet vor {{hours}} Stunden: {{operation}}, {{order}}',
   alertTitle: 'Die Stoppuhr wurde nicht geändert',
   alertBody: 'Tippen Sie, um sie in Craftslip zu prüfen.',
-  timerSaved: '{{duration}} gespeichert',
 };

@@ -17,7 +17,11 @@ export const reminders: typeof english = {
   deleteNamed: '{{title}} löschen',
   deleted: 'Erinnerung gelöscht',
   scheduled: 'Erinnerung gestellt: {{when}}',
-  savedButOff: 'Erinnerung gespeichert. {{state}}',
+  savedButOff: {
+    blocked: 'Gespeichert, aber Mitteilungen sind blockiert',
+    limitReached: 'Gespeichert, aber aus: zu viele Erinnerungen',
+  },
+  allow: 'Erlauben',
   blocked: {
     title: 'Mitteilungen sind blockiert',
     message:
@@ -35,7 +39,7 @@ export const reminders: typeof english = {
   },
   editor: {
     newTitle: 'Neue Erinnerung',
-    editTitle: 'Erinnerung bearbeiten',
+    editTitle: 'Erinnerung ändern',
     title: 'Titel',
     titlePlaceholder: 'Material abholen',
     body: 'Nachricht',
@@ -47,7 +51,6 @@ export const reminders: typeof english = {
     order: 'Auftrag',
     orderHint: 'Ein Tippen auf die Mitteilung öffnet diesen Auftrag.',
     noOrder: 'Kein Auftrag',
-    save: 'Erinnerung speichern',
     delete: 'Erinnerung löschen',
   },
 };

@@ -9,5 +9,4 @@ export const notifications = {
   questionBody: 'It was started {{hours}} hours ago: {{operation}}, {{order}}',
   alertTitle: 'The timer was not changed',
   alertBody: 'Tap to check it in Craftslip.',
-  timerSaved: '{{duration}} saved',
 };

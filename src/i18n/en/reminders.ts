@@ -14,7 +14,11 @@ export const reminders = {
   deleteNamed: 'Delete {{title}}',
   deleted: 'Reminder deleted',
   scheduled: 'Reminder set: {{when}}',
-  savedButOff: 'Reminder saved. {{state}}',
+  savedButOff: {
+    blocked: 'Saved, but notifications are blocked',
+    limitReached: 'Saved, but off: too many reminders',
+  },
+  allow: 'Allow',
   blocked: {
     title: 'Notifications are blocked',
     message: 'Your reminders are saved. They come back on as soon as you allow notifications.',
@@ -43,7 +47,6 @@ export const reminders = {
     order: 'Linked order',
     orderHint: 'Tapping the notification opens this order.',
     noOrder: 'No order',
-    save: 'Save reminder',
     delete: 'Delete reminder',
   },
 };

@@ -20,6 +20,7 @@ async function pressAfter(minutes: number, action: 'pause' | 'resume' | 'stop'):
 
 beforeEach(async () => {
   phone = await startOfficePhone();
+  phone.services.notificationPermission.setAccess({ permission: 'undetermined' });
   orderId = await phone.createOrder();
   await phone.dispatch(startTimer({ orderId, operationId: phone.getOperationId(orderId) }));
   await new Promise(setImmediate);

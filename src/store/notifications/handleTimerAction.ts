@@ -27,7 +27,7 @@ function applyResume({ orderId, operationId }: TimerTarget): ActionThunk {
   };
 }
 
-function applyStop({ orderId }: TimerTarget): ActionThunk {
+function applyStop(): ActionThunk {
   return async dispatch => {
     const result = await dispatch(stopTimer());
     if (!result.ok) {
@@ -35,7 +35,7 @@ function applyStop({ orderId }: TimerTarget): ActionThunk {
     }
     return result.value.status === 'needsReview'
       ? { type: 'timerReview' }
-      : { type: 'order', orderId, savedMinutes: result.value.entry.durationMin };
+      : { type: 'savedEntry', entry: result.value.entry };
   };
 }
 

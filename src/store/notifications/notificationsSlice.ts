@@ -31,7 +31,7 @@ export const notificationsSlice = createSlice({
       state.status = action.payload;
     },
     setNotificationDestination(state, action: PayloadAction<NotificationDestination | null>) {
-      state.destination = action.payload;
+      return { ...state, destination: action.payload };
     },
   },
   selectors: {

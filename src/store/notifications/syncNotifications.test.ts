@@ -22,11 +22,17 @@ beforeEach(async () => {
   phone = await startOfficePhone();
 });
 
-test('does not ask for the permission before the first reminder or timer', () => {
+test('does not ask for the permission before the first reminder or timer', async () => {
+  phone.services.notificationPermission.setAccess({ permission: 'undetermined' });
+
+  await startPhone(phone.services);
+
   expect(phone.services.notificationPermission.access.permission).toBe('undetermined');
 });
 
 test('schedules the first reminder once the permission is granted', async () => {
+  phone.services.notificationPermission.setAccess({ permission: 'undetermined' });
+
   await addReminder(phone, { title: 'Call back' });
 
   expect(getScheduledTitles()).toEqual(['Call back']);
@@ -78,6 +84,7 @@ test('asks for the permission and schedules restored reminders on a fresh instal
   await addReminder(phone, { title: 'Restored' });
   const exportedData = phone.getData();
   phone = await startPhone();
+  phone.services.notificationPermission.setAccess({ permission: 'undetermined' });
 
   await phone.dispatch(replaceAllData(() => exportedData));
   await new Promise(setImmediate);

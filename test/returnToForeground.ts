@@ -1,0 +1,11 @@
+import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+/** Calls the listeners that are still subscribed to the mocked `AppState` of the Jest preset. */
+export async function returnToForeground(): Promise<void> {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const subscribed = calls.filter(
+    ([type], index) => type === 'change' && results[index]?.value.remove.mock.calls.length === 0,
+  );
+  await act(async () => subscribed.forEach(([, listener]) => listener('active')));
+}
