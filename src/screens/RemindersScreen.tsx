@@ -8,7 +8,9 @@ import { useDeleteReminder } from '../components/reminders/useDeleteReminder';
 import { Fab, FAB_CLEARANCE } from '../components/ui/Fab';
 import { Screen } from '../components/ui/layout/Screen';
 import { compareReminderListItems, toReminderListItem } from '../domain/reminders/reminderList';
+import { MS_PER_MINUTE } from '../domain/time/calendar';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useClockValue } from '../hooks/useClockValue';
 import { useRunAction } from '../hooks/useRunAction';
 import { useServices } from '../hooks/useServices';
 import { selectNotificationStatus } from '../store/notifications/notificationsSlice';
@@ -24,10 +26,9 @@ export function RemindersScreen() {
   const deleteReminder = useDeleteReminder();
   const { clock } = useServices();
   const reminders = useAppSelector(selectReminders);
-  // The status is replaced after each delivery and return to the foreground, which renews the times.
   const { access, problems } = useAppSelector(selectNotificationStatus);
+  const epochMs = useClockValue(MS_PER_MINUTE, nowMs => nowMs - (nowMs % MS_PER_MINUTE));
 
-  const epochMs = clock.getEpochMs();
   const items = reminders
     .map(reminder => toReminderListItem(reminder, problems[reminder.id], epochMs, clock))
     .sort(compareReminderListItems);
