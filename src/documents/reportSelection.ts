@@ -22,7 +22,10 @@ export function describeRange({ range }: ReportSelection, t: Translator): string
 }
 
 /** Returns `WO-0012 Bathroom renovation · Alex · Not invoiced`, or no text without filters. */
-export function describeFilters({ filter, order }: ReportSelection, t: Translator): string {
+export function describeFilters(
+  { filter, order }: Omit<ReportSelection, 'range'>,
+  t: Translator,
+): string {
   return [
     order && `${order.number} ${order.title}`,
     filter.employeeName,

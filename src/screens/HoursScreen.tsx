@@ -1,5 +1,4 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/common/EmptyState';
@@ -10,7 +9,7 @@ import { listTotalSections } from '../components/hours/listTotalSections';
 import { NoMatchingHours } from '../components/hours/NoMatchingHours';
 import { PeriodCard } from '../components/hours/PeriodCard';
 import { SelectedOrderCard } from '../components/hours/SelectedOrderCard';
-import { Button } from '../components/ui/Button';
+import { SendReportButton } from '../components/hours/SendReportButton';
 import { Screen } from '../components/ui/layout/Screen';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { buildHoursBook } from '../domain/hours/hoursBook';
@@ -30,7 +29,6 @@ export function HoursScreen({ route, navigation }: BottomTabScreenProps<TabParam
   const { t } = useTranslation();
   const { language } = useLocale();
   const formatters = useFormatters();
-  const rootNavigation = useNavigation();
   const role = useAppSelector(state => selectProfile(state)?.role ?? 'office');
   const orders = useOrdersWhileFocused();
   const selection = useHoursSelection(orders);
@@ -73,15 +71,7 @@ export function HoursScreen({ route, navigation }: BottomTabScreenProps<TabParam
     <Screen
       title={t('hours.title')}
       isScrollable={false}
-      headerAction={
-        <Button
-          label={t('hours.sendReport')}
-          icon="send"
-          isCompact
-          isDisabled={book.entryCount === 0}
-          onPress={() => rootNavigation.navigate('Report', { filter })}
-        />
-      }
+      headerAction={<SendReportButton filter={filter} isDisabled={book.entryCount === 0} />}
     >
       <HoursList
         // Another order or employee starts at the top.
@@ -91,11 +81,7 @@ export function HoursScreen({ route, navigation }: BottomTabScreenProps<TabParam
         header={
           <>
             <HoursFilterChips selection={selection} onOpenPicker={setOpenPicker} />
-            <PeriodCard
-              book={book}
-              period={period}
-              onPeriodChange={nextPeriod => changeSelection({ period: nextPeriod })}
-            />
+            <PeriodCard book={book} selection={selection} />
             {selectedOrder && (
               <SelectedOrderCard
                 aggregate={selectedOrder}

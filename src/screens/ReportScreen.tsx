@@ -84,6 +84,21 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>) {
         detail={describeFilters(selection, t)}
       />
       <RecipientField control={control} />
+      <RowGroup>
+        <SwitchRow
+          label={t('report.includeNotes')}
+          subtitle={t('report.includeNotesDetail')}
+          value={includesNotes}
+          onChange={setIncludesNotes}
+        />
+        <SwitchRow
+          label={t('report.attachPdf')}
+          subtitle={t(fitsPdf ? 'report.attachPdfDetail' : 'errors.timesheetTooLong')}
+          value={includesPdf}
+          onChange={setIncludesPdf}
+          isDisabled={!fitsPdf}
+        />
+      </RowGroup>
       <SectionHeader title={t('report.attachments')} />
       <RowGroup>
         {report.tables.map(table => (
@@ -94,19 +109,6 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>) {
             subtitle={t(`report.attachmentKinds.${table}`)}
           />
         ))}
-        <SwitchRow
-          label={t('report.attachPdf')}
-          subtitle={t(fitsPdf ? 'report.attachPdfDetail' : 'errors.timesheetTooLong')}
-          value={includesPdf}
-          onChange={setIncludesPdf}
-          isDisabled={!fitsPdf}
-        />
-        <SwitchRow
-          label={t('report.includeNotes')}
-          subtitle={t('report.includeNotesDetail')}
-          value={includesNotes}
-          onChange={setIncludesNotes}
-        />
       </RowGroup>
       <SectionHeader title={t('report.preview')} />
       <Card>

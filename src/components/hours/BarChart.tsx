@@ -70,7 +70,7 @@ export function BarChart({ bars, description }: BarChartProps) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', paddingHorizontal: spacing.sm },
+  chart: { flexDirection: 'row', paddingHorizontal: spacing.md },
   column: { flex: 1 },
   upperPart: { alignItems: 'center', justifyContent: 'flex-end' },
   lowerPart: { alignItems: 'center', marginBottom: 6 },

@@ -10,14 +10,13 @@ interface HoursFilterChipsProps {
   onOpenPicker(picker: HoursPicker): void;
 }
 
-/** The chips wrap instead of scrolling, so that no active filter is out of sight. */
 export function HoursFilterChips({ selection, onOpenPicker }: HoursFilterChipsProps) {
   const { t } = useTranslation();
   const { period, filter, selectedOrder, changeSelection } = selection;
   const periodLabel = t(`hours.period.${period.kind}`);
 
   return (
-    <ChipRow>
+    <ChipRow isScrollable>
       <Chip
         kind="dropdown"
         label={periodLabel}

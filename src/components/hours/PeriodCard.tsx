@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { describeFilters } from '../../documents/reportSelection';
 import type { HoursBook } from '../../domain/hours/hoursBook';
 import { shiftPeriod } from '../../domain/hours/period';
 import { getIsoWeek } from '../../domain/time/calendar';
 import { formatMinutes } from '../../domain/time/durationText';
 import { useFormatters } from '../../hooks/useFormatters';
+import type { HoursSelection } from '../../hooks/useHoursSelection';
 import { spacing } from '../../theme/metrics';
-import type { Period } from '../../types/hours';
 import { Card } from '../ui/Card';
 import { Figure } from '../ui/Figure';
 import { IconButton } from '../ui/IconButton';
@@ -15,13 +16,13 @@ import { PeriodChart } from './PeriodChart';
 
 interface PeriodCardProps {
   book: HoursBook;
-  period: Period;
-  onPeriodChange(period: Period): void;
+  selection: HoursSelection;
 }
 
-export function PeriodCard({ book, period, onPeriodChange }: PeriodCardProps) {
+export function PeriodCard({ book, selection }: PeriodCardProps) {
   const { t } = useTranslation();
   const { formatDateRange, formatHours, formatMonth } = useFormatters();
+  const { period, filter, selectedOrder, changeSelection } = selection;
   const chartRange = period.range ?? book.entryRange;
 
   function formatCaption(): string {
@@ -39,6 +40,8 @@ export function PeriodCard({ book, period, onPeriodChange }: PeriodCardProps) {
   }
 
   const caption = formatCaption();
+  // An active filter's chip can be scrolled out of sight, so the total names what it covers.
+  const filterText = describeFilters({ filter, order: selectedOrder?.order }, t);
 
   return (
     <Card style={styles.card}>
@@ -47,7 +50,7 @@ export function PeriodCard({ book, period, onPeriodChange }: PeriodCardProps) {
           <IconButton
             label={t(`hours.previous.${period.kind}`)}
             icon="chevron-left"
-            onPress={() => onPeriodChange(shiftPeriod(period, -1))}
+            onPress={() => changeSelection({ period: shiftPeriod(period, -1) })}
           />
         )}
         <View
@@ -65,10 +68,15 @@ export function PeriodCard({ book, period, onPeriodChange }: PeriodCardProps) {
           <IconButton
             label={t(`hours.next.${period.kind}`)}
             icon="chevron-right"
-            onPress={() => onPeriodChange(shiftPeriod(period, 1))}
+            onPress={() => changeSelection({ period: shiftPeriod(period, 1) })}
           />
         )}
       </View>
+      {filterText !== '' && (
+        <Text variant="caption" isCentered style={styles.filters}>
+          {filterText}
+        </Text>
+      )}
       {chartRange && book.entryCount > 0 && <PeriodChart book={book} range={chartRange} />}
     </Card>
   );
@@ -78,4 +86,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   total: { flex: 1 },
+  filters: { paddingHorizontal: spacing.md },
 });

@@ -5,6 +5,7 @@ import { ListRow } from '../ui/ListRow';
 
 interface SubtotalRowProps {
   title: string;
+  /** Replaces the entry count. */
   detail?: string;
   subtotal: Subtotal;
   onPress?(): void;
@@ -16,8 +17,7 @@ export function SubtotalRow({ title, detail, subtotal, onPress }: SubtotalRowPro
   const hasInvoicedHours = minutes !== uninvoicedMinutes;
   const isFullyInvoiced = hasInvoicedHours && uninvoicedMinutes === 0;
   const subtitle = [
-    detail,
-    t('common.entryCount', { count: entryCount }),
+    detail ?? t('common.entryCount', { count: entryCount }),
     hasInvoicedHours &&
       !isFullyInvoiced &&
       t('hours.partNotInvoiced', { duration: formatMinutes(uninvoicedMinutes) }),

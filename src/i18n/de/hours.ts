@@ -3,6 +3,7 @@ import type { hours as english } from '../en/hours';
 export const hours: typeof english = {
   title: 'Stundenbuch',
   sendReport: 'Bericht senden',
+  sendReportShort: 'Bericht',
   period: {
     title: 'Zeitraum',
     week: 'Woche',

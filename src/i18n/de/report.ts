@@ -3,7 +3,7 @@ import type { report as english } from '../en/report';
 export const report: typeof english = {
   title: 'Bericht senden',
   includeNotes: 'Notizen mitsenden',
-  includeNotesDetail: 'Die Notizen der Einträge stehen in den Anhängen',
+  includeNotesDetail: 'In der Tabelle und im PDF',
   attachPdf: 'Stundenzettel als PDF',
   attachPdfDetail: 'Zum Drucken oder Ablegen',
   preview: 'Vorschau',

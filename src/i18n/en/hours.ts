@@ -1,6 +1,7 @@
 export const hours = {
   title: 'Book of hours',
   sendReport: 'Send report',
+  sendReportShort: 'Report',
   period: {
     title: 'Period',
     week: 'Week',

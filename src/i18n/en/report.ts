@@ -1,7 +1,7 @@
 export const report = {
   title: 'Send report',
   includeNotes: 'Include notes',
-  includeNotesDetail: 'The entries’ notes appear in the attachments',
+  includeNotesDetail: 'In the table and the PDF',
   attachPdf: 'Attach PDF timesheet',
   attachPdfDetail: 'For printing or filing',
   preview: 'Preview',
