@@ -91,13 +91,16 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>) {
           value={includesNotes}
           onChange={setIncludesNotes}
         />
-        <SwitchRow
-          label={t('report.attachPdf')}
-          subtitle={t(fitsPdf ? 'report.attachPdfDetail' : 'errors.timesheetTooLong')}
-          value={includesPdf}
-          onChange={setIncludesPdf}
-          isDisabled={!fitsPdf}
-        />
+        {fitsPdf ? (
+          <SwitchRow
+            label={t('report.attachPdf')}
+            subtitle={t('report.attachPdfDetail')}
+            value={includesPdf}
+            onChange={setIncludesPdf}
+          />
+        ) : (
+          <ListRow title={t('report.pdfUnavailable')} subtitle={t('errors.timesheetTooLong')} />
+        )}
       </RowGroup>
       <SectionHeader title={t('report.attachments')} />
       <RowGroup>

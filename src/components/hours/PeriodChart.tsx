@@ -15,7 +15,8 @@ const MAX_EXACT_MINUTES = 100 * 60 - 1;
 
 export function PeriodChart({ book, range }: { book: HoursBook; range: DateRange }) {
   const { t } = useTranslation();
-  const { formatDateRange, formatHours, formatMonth, formatWeekday } = useFormatters();
+  const { formatDateRange, formatHours, formatMonth, formatNumber, formatWeekday } =
+    useFormatters();
   const { unit, bars } = useMemo(() => buildHoursChart(book, range), [book, range]);
   const isExact = bars.every(({ minutes }) => Math.abs(minutes) <= MAX_EXACT_MINUTES);
 
@@ -35,9 +36,7 @@ export function PeriodChart({ book, range }: { book: HoursBook; range: DateRange
   }
 
   function formatValueLabel({ minutes }: ChartBar): string {
-    return isExact
-      ? formatMinutes(minutes)
-      : t('common.hours', { duration: Math.round(minutes / 60) });
+    return isExact ? formatMinutes(minutes) : formatNumber(Math.round(minutes / 60));
   }
 
   if (bars.length === 1) {

@@ -2,10 +2,10 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getDayDetails } from '../../domain/hours/dayDetails';
 import type { HoursBook, HoursDay } from '../../domain/hours/hoursBook';
 import { clampRange } from '../../domain/hours/period';
-import { findOrder } from '../../domain/orders/orderAggregate';
 import type { Formatters } from '../../i18n/formatters';
 import type { Period } from '../../types/hours';
 import type { OrderAggregate } from '../../types/order';
+import { indexById } from '../../utils/collections';
 import { SectionHeader } from '../ui/SectionHeader';
 import { HoursEntryRow } from './HoursEntryRow';
 import type { HoursSection } from './HoursList';
@@ -14,10 +14,14 @@ import { WeekHeader } from './WeekHeader';
 /** A day is sorted and checked for overlaps when its first row is rendered. */
 const getCachedDayDetails = weakMapMemoize(getDayDetails);
 
+const getCachedOrderIndex = weakMapMemoize((orders: readonly OrderAggregate[]) =>
+  indexById(orders.map(({ order }) => order)),
+);
+
 function renderEntryRow(orders: readonly OrderAggregate[], day: HoursDay, index: number) {
   const { entries, overlappingIds } = getCachedDayDetails(orders, day);
   const entry = entries[index];
-  const order = entry && findOrder({ orders }, entry.orderId)?.order;
+  const order = entry && getCachedOrderIndex(orders).get(entry.orderId);
   return (
     order && (
       <HoursEntryRow order={order} entry={entry} isOverlapping={overlappingIds.has(entry.id)} />

@@ -6,6 +6,7 @@ export const report: typeof english = {
   includeNotesDetail: 'In der Tabelle und im PDF',
   attachPdf: 'Stundenzettel als PDF',
   attachPdfDetail: 'Zum Drucken oder Ablegen',
+  pdfUnavailable: 'Zu viele Einträge für ein PDF',
   preview: 'Vorschau',
   attachments: 'Anhänge',
   attachmentKinds: {

@@ -4,6 +4,7 @@ export const report = {
   includeNotesDetail: 'In the table and the PDF',
   attachPdf: 'Attach PDF timesheet',
   attachPdfDetail: 'For printing or filing',
+  pdfUnavailable: 'Too many entries for a PDF',
   preview: 'Preview',
   attachments: 'Attachments',
   attachmentKinds: {
