@@ -12,7 +12,7 @@ async function pressButtons({ page }: BrowserPhone, ...names: string[]) {
 
 async function recordWork(phone: BrowserPhone) {
   const { page } = phone;
-  await page.getByText('Bathroom renovation').first().click();
+  await page.getByText('Bathroom renovation', { exact: true }).click();
   await pressButtons(phone, 'Add entry');
   await page.getByRole('radio', { name: 'Duration only' }).click();
   await page.getByRole('textbox', { name: 'Duration' }).fill('3:45');

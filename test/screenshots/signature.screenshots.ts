@@ -66,7 +66,7 @@ const limitReached = {
 };
 
 function openOrder({ page }: BrowserPhone) {
-  return page.getByText('Bathroom renovation').first().click();
+  return page.getByText('Bathroom renovation', { exact: true }).click();
 }
 
 async function openOrderAction(phone: BrowserPhone, action: 'sign' | 'jobSheet') {
