@@ -47,15 +47,6 @@ export function RestoreSheet({ dataExport, onConfirm, onClose }: RestoreSheetPro
       onConfirm={() => onConfirm(discardsTimer)}
       onClose={onClose}
     >
-      {discardsTimer && <Banner tone="error" message={t('dataExport.restore.timerDiscarded')} />}
-      <FigureTiles
-        figures={[
-          toCountFigure('orders', exported.orderCount),
-          toCountFigure('entries', exported.entryCount),
-          { label: t('dataExport.figures.recorded'), value: formatHours(exported.recordedMinutes) },
-          toCountFigure('reminders', reminders.length),
-        ]}
-      />
       {hasData && (
         <Banner
           tone="warning"
@@ -68,6 +59,16 @@ export function RestoreSheet({ dataExport, onConfirm, onClose }: RestoreSheetPro
           })}
         />
       )}
+      {discardsTimer && <Banner tone="error" message={t('dataExport.restore.timerDiscarded')} />}
+      <Text variant="label">{t('dataExport.restore.content')}</Text>
+      <FigureTiles
+        figures={[
+          toCountFigure('orders', exported.orderCount),
+          toCountFigure('entries', exported.entryCount),
+          { label: t('dataExport.figures.recorded'), value: formatHours(exported.recordedMinutes) },
+          toCountFigure('reminders', reminders.length),
+        ]}
+      />
       {timer && !discardsTimer && (
         <Banner tone="info" icon="timer-outline" message={t('dataExport.restore.timerKept')} />
       )}

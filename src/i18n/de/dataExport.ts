@@ -29,7 +29,7 @@ export const dataExport: typeof english = {
     progressMessage:
       'Wählen Sie einen Ort außerhalb dieses Handys, etwa einen Cloud-Speicher, und halten Sie die Datei vertraulich.',
     saved: 'Export gespeichert',
-    savedWithoutTimer: 'Export gespeichert. Der laufende Timer ist nicht enthalten',
+    savedWithoutTimer: 'Export gespeichert. Die laufende Stoppuhr ist nicht enthalten',
   },
   restore: {
     title: 'Aus Export wiederherstellen',
@@ -47,15 +47,16 @@ export const dataExport: typeof english = {
     },
     question: 'Diesen Export wiederherstellen?',
     confirm: 'Wiederherstellen',
-    replace: 'Daten ersetzen',
+    replace: 'Ersetzen',
+    content: 'In diesem Export',
     replacesTitle: 'Ersetzt alles auf diesem Handy',
     replacesMessage:
       'Einstellungen, Erinnerungen, {{orders}} und {{entries}}, davon {{unsent}} nicht gesendet und {{uninvoiced}} nicht abgerechnet.',
     invoicingNote:
       'Stunden, die seit dem Export abgerechnet wurden, erscheinen wieder als nicht abgerechnet.',
-    timerKept: 'Der Timer läuft weiter.',
+    timerKept: 'Die Stoppuhr läuft weiter.',
     timerDiscarded:
-      'Der laufende Timer und seine Zeit werden verworfen, weil dieser Export keinen offenen Auftrag dafür enthält.',
+      'Die laufende Stoppuhr und ihre Zeit werden verworfen, weil dieser Export keinen offenen Auftrag dafür enthält.',
     finished_one: '{{count}} Auftrag wiederhergestellt',
     finished_other: '{{count}} Aufträge wiederhergestellt',
   },
@@ -65,7 +66,7 @@ export const dataExport: typeof english = {
     question: 'Alle Daten löschen?',
     message:
       'Entfernt {{orders}}, {{entries}} sowie alle Erinnerungen und Einstellungen von diesem Handy. Das lässt sich nicht rückgängig machen.',
-    timerDiscarded: 'Auch der laufende Timer und seine Zeit werden gelöscht.',
+    timerDiscarded: 'Auch die laufende Stoppuhr und ihre Zeit werden gelöscht.',
     exportFirst: 'Vorher exportieren',
     fieldLabel: 'Zum Bestätigen „{{word}}“ eingeben',
     confirm: 'Alles löschen',

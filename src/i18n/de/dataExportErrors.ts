@@ -17,7 +17,7 @@ export const dataExportErrors: Record<DataExportErrorCode, string> = {
   referenceUnknown: 'Der Datensatz, auf den hier verwiesen wird, fehlt',
   durationMismatch: 'Die Dauer passt nicht zu den Zeiten des Eintrags',
   restoreDiscardsTimer:
-    'Der Export enthält keinen offenen Auftrag für den laufenden Timer. Bitte zuerst den Timer stoppen',
+    'Der Export enthält keinen offenen Auftrag für die laufende Stoppuhr. Bitte stoppen Sie sie zuerst',
   cachedFilesNotRemoved:
     'Ihre Daten sind gelöscht, aber einige temporäre Dateien sind noch da. Craftslip entfernt sie bei einem Start nach 24 Stunden',
 };

@@ -19,7 +19,7 @@ export const privacy: typeof english = {
     },
     notifications: {
       title: 'Mitteilungen',
-      text: 'Erinnerungen werden auf dem Handy geplant. Ihr Text und der Auftrag eines laufenden Timers können auf dem Sperrbildschirm erscheinen.',
+      text: 'Erinnerungen werden auf dem Handy geplant. Ihr Text und der Auftrag einer laufenden Stoppuhr können auf dem Sperrbildschirm erscheinen.',
     },
     deletion: {
       title: 'Löschen',

@@ -17,7 +17,7 @@ export const settings: typeof english = {
   defaultBreak: {
     title: 'Standardpause',
     message:
-      'Wird vorbelegt, wenn Sie eine Zeit von Hand eintragen. Der Timer zählt seine Pausen selbst.',
+      'Wird vorbelegt, wenn Sie eine Zeit von Hand eintragen. Die Stoppuhr zählt ihre Pausen selbst.',
     fieldLabel: 'Minuten',
     minutes_one: '{{count}} Minute',
     minutes_other: '{{count}} Minuten',
@@ -50,7 +50,7 @@ export const settings: typeof english = {
     prefix: 'Präfix',
     nextNumber: 'Nächste Nummer',
     next: 'Nächste: {{number}}',
-    preview: 'Der nächste Auftrag erhält {{number}}',
+    preview: 'Nächster Auftrag: {{number}}',
   },
   csvFormat: {
     title: 'Tabellenformat',

@@ -42,6 +42,7 @@ export const dataExport = {
     question: 'Restore this export?',
     confirm: 'Restore',
     replace: 'Replace data',
+    content: 'In this export',
     replacesTitle: 'Replaces everything on this phone',
     replacesMessage:
       'Settings, reminders, {{orders}} and {{entries}}, with {{unsent}} not sent and {{uninvoiced}} not invoiced.',
