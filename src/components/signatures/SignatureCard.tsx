@@ -70,7 +70,6 @@ export function SignatureCard({ signature, aggregate }: SignatureCardProps) {
           />
         )}
       </View>
-      <SignatureImage signature={signature} />
       <View style={styles.pills}>
         {coverage.state === 'complete' ? (
           <Pill label={t('signature.signed')} tone="success" />
@@ -86,6 +85,7 @@ export function SignatureCard({ signature, aggregate }: SignatureCardProps) {
           total: formatters.formatHours(summary.recordedMinutes),
         })}
       </Text>
+      <SignatureImage signature={signature} />
     </Card>
   );
 }

@@ -1,10 +1,10 @@
 import type { signature as english } from '../en/signature';
 
 export const signature: typeof english = {
-  title: 'Kundenunterschrift',
+  title: 'Unterschrift',
   signerName: 'Name des Unterzeichners',
   continue: 'Weiter zur Unterschrift',
-  signHere: 'Hier unterschreiben',
+  signHere: 'Ihre Unterschrift',
   padLabel: 'Unterschriftsfeld',
   padHint: 'Mit dem Finger unterschreiben',
   statement:
