@@ -8,6 +8,8 @@ export interface TimesReport {
   rows: ReportRow[];
   /** Lines that precede the entries, such as `Replaces earlier mails for WO-0012`. */
   remarks: string[];
+  /** True when `includesSent` makes a difference. After a correction, it makes none. */
+  hasOptionalEntries: boolean;
 }
 
 function reportOrder(records: OrderRecords, includesSent: boolean, { t }: DocumentContext) {
@@ -23,7 +25,9 @@ function reportOrder(records: OrderRecords, includesSent: boolean, { t }: Docume
       .filter(isUnsentSignature)
       .map(({ signerName }) => t('sendTimes.mail.signed', { number, name: signerName })),
   ];
-  return { order, entries, remarks };
+  const hasOptionalEntries =
+    !replacesEarlierMails && records.entries.some(entry => entry.sentAt !== null);
+  return { order, entries, remarks, hasOptionalEntries };
 }
 
 export function buildTimesReport(
@@ -32,5 +36,9 @@ export function buildTimesReport(
   context: DocumentContext,
 ): TimesReport {
   const reports = orders.map(records => reportOrder(records, includesSent, context));
-  return { rows: listReportRows(reports), remarks: reports.flatMap(({ remarks }) => remarks) };
+  return {
+    rows: listReportRows(reports),
+    remarks: reports.flatMap(({ remarks }) => remarks),
+    hasOptionalEntries: reports.some(({ hasOptionalEntries }) => hasOptionalEntries),
+  };
 }

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useOpenSheetIds } from '../components/ui/sheets/SheetHost';
 import { useAppDispatch } from '../hooks/useAppStore';
@@ -6,11 +5,12 @@ import { useImportQueue } from '../hooks/useImportQueue';
 import { useServices } from '../hooks/useServices';
 import { ImportSheet } from '../screens/modals/import/ImportSheet';
 import { readImportSource } from '../store/transfer/fileThunks';
+import { usePushOrder } from './usePushOrder';
 
 /** Previews a file that another app opened, in a sheet above whatever the user was doing. */
 export function IncomingFileHandler() {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const pushOrder = usePushOrder();
   const { incomingFiles } = useServices();
   const { currentRequest, enqueueSources, finishRequest } = useImportQueue();
   const hasSheetBeneath = useOpenSheetIds().length > 1;
@@ -21,17 +21,11 @@ export function IncomingFileHandler() {
     [incomingFiles, dispatch, enqueueSources],
   );
 
-  function isOrderInFront(orderId: string): boolean {
-    const state = navigation.getState();
-    const { name, params } = state?.routes[state.index] ?? {};
-    return name === 'OrderDetail' && !!params && 'orderId' in params && params.orderId === orderId;
-  }
-
-  // A push keeps an open form. Another screen's sheet would stay above the pushed screen.
+  // Another screen's sheet would stay above the pushed screen.
   function handleImported([orderId]: string[]) {
     finishRequest();
-    if (orderId && !hasSheetBeneath && !isOrderInFront(orderId)) {
-      navigation.dispatch(StackActions.push('OrderDetail', { orderId }));
+    if (orderId && !hasSheetBeneath) {
+      pushOrder(orderId);
     }
   }
 

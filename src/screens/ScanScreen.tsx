@@ -77,8 +77,9 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>) {
         hasTorch && (
           <IconButton
             label={t(isTorchOn ? 'scan.turnTorchOff' : 'scan.turnTorchOn')}
-            icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
-            color={isTorchOn ? 'inverseAccent' : 'inverseHeading'}
+            icon="flashlight"
+            color="inverseHeading"
+            tone={isTorchOn ? 'inverseAccent' : undefined}
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
         )

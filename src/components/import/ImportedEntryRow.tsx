@@ -1,62 +1,72 @@
 import { useTranslation } from 'react-i18next';
-import { formatDayOffset, formatQuantity } from '../../documents/hoursText';
 import { getOperationName } from '../../domain/orders/operations';
-import { getLocalDate, getLocalTime } from '../../domain/time/timestamps';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useLocale } from '../../hooks/useLocale';
+import { formatMinutes } from '../../domain/time/durationText';
+import { getLocalDate } from '../../domain/time/timestamps';
+import type { Correction } from '../../domain/transfer/corrections';
+import { useEntryFormatters } from '../../hooks/useEntryFormatters';
 import type { WorkOrder } from '../../types/order';
 import type { TimeEntry } from '../../types/timeEntry';
+import { EntryAnnotation } from '../entries/EntryAnnotation';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+
+function CorrectionLines({ previousMinutes, nextMinutes, adjustment }: Correction) {
+  const { t } = useTranslation();
+  const nextText = nextMinutes === null ? t('scan.times.deleted') : formatMinutes(nextMinutes);
+  return (
+    <>
+      <Text variant="value">{`${formatMinutes(previousMinutes)} → ${nextText}`}</Text>
+      {adjustment && (
+        <EntryAnnotation
+          icon="lock-outline"
+          color="info"
+          text={t('scan.times.adjustment', { duration: formatMinutes(adjustment.durationMin) })}
+        />
+      )}
+    </>
+  );
+}
 
 interface ImportedEntryRowProps {
   order: WorkOrder;
   entry: TimeEntry;
+  /** Absent for a new entry. */
+  correction?: Correction;
   /** The entry's employee is named only when it is someone else. */
   senderName: string;
-  value: string;
   isOverlapping: boolean;
-  warning?: string;
 }
 
 export function ImportedEntryRow({
   order,
   entry,
+  correction,
   senderName,
-  value,
   isOverlapping,
-  warning,
 }: ImportedEntryRowProps) {
   const { t } = useTranslation();
-  const { language } = useLocale();
-  const { formatRelativeDate, formatTimeRange } = useFormatters();
-  const { start, end, breakMin, employeeName, materials } = entry;
+  const { formatRelativeDate, formatInterval, formatMaterials } = useEntryFormatters();
+  const { start, breakMin, employeeName, note, materials } = entry;
   const details = [
     employeeName !== senderName && employeeName,
     formatRelativeDate(getLocalDate(start)),
-    end && formatTimeRange(getLocalTime(start), getLocalTime(end)) + formatDayOffset(start, end),
+    formatInterval(entry),
     breakMin > 0 && t('common.breakMinutes', { minutes: breakMin }),
   ];
-  const materialsText = materials
-    .map(material => `${formatQuantity(material, language)} ${material.name}`)
-    .join(' · ');
-  const warnings = [isOverlapping && t('scan.times.overlaps'), warning].filter(Boolean);
 
   return (
     <ListRow
       title={getOperationName(order, entry.operationId)}
       subtitle={details.filter(Boolean).join(' · ')}
-      value={value}
+      value={correction ? undefined : formatMinutes(entry.durationMin)}
     >
-      {materialsText ? (
-        <Text variant="caption" color="text" numberOfLines={3}>
-          {materialsText}
-        </Text>
-      ) : null}
-      {warnings.length > 0 && (
-        <Text variant="captionStrong" color="warning">
-          {warnings.join('\n')}
-        </Text>
+      {correction && <CorrectionLines {...correction} />}
+      {note ? <EntryAnnotation icon="text" text={note} /> : null}
+      {materials.length > 0 && (
+        <EntryAnnotation icon="package-variant-closed" text={formatMaterials(materials)} />
+      )}
+      {isOverlapping && (
+        <EntryAnnotation icon="alert-outline" color="warning" text={t('scan.times.overlaps')} />
       )}
     </ListRow>
   );

@@ -13,6 +13,6 @@ function explainRefusal(t: Translator, { code, params }: AppError): string {
 
 export function RefusalBanner({ fileName, error }: { fileName: string | null; error: AppError }) {
   const { t } = useTranslation();
-  const lines = [fileName, explainRefusal(t, error)].filter(Boolean);
+  const lines = [explainRefusal(t, error), fileName].filter(Boolean);
   return <Banner tone="error" title={describeError(t, error)} message={lines.join('\n')} />;
 }

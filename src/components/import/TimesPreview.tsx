@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { sumDurationMinutes } from '../../domain/entries/entryState';
-import { formatMinutes } from '../../domain/time/durationText';
 import { getLocalDate, getLocalTime } from '../../domain/time/timestamps';
 import type { Correction } from '../../domain/transfer/corrections';
 import type { TimesImport } from '../../domain/transfer/importTimes';
@@ -28,29 +27,21 @@ export function TimesPreview({ timesImport, overlappingEntryIds }: TimesPreviewP
     timesImport.presentEntryCount -
     corrections.filter(({ nextMinutes }) => nextMinutes !== null).length;
 
-  function renderEntry(entry: TimeEntry, value: string, warning?: string) {
+  function renderEntry(entry: TimeEntry, correction?: Correction) {
     return (
       <ImportedEntryRow
         key={entry.id}
         order={aggregate.order}
         entry={entry}
         senderName={senderName}
-        value={value}
+        correction={correction}
         isOverlapping={overlappingEntryIds.has(entry.id)}
-        warning={warning}
       />
     );
   }
 
-  function renderCorrection(correction: Correction) {
-    const { previousEntry, nextEntry, previousMinutes, nextMinutes, adjustment } = correction;
-    const nextText = nextMinutes === null ? t('scan.times.deleted') : formatMinutes(nextMinutes);
-    const warning = adjustment
-      ? t('scan.times.adjustment', { duration: formatMinutes(adjustment.durationMin) })
-      : undefined;
-    const value = `${formatMinutes(previousMinutes)} → ${nextText}`;
-    return renderEntry(nextEntry ?? previousEntry, value, warning);
-  }
+  const renderCorrection = (correction: Correction) =>
+    renderEntry(correction.nextEntry ?? correction.previousEntry, correction);
 
   function renderSignature({ id, signerName, signedAt }: Signature) {
     const date = formatRelativeDate(getLocalDate(signedAt));
@@ -79,10 +70,7 @@ export function TimesPreview({ timesImport, overlappingEntryIds }: TimesPreviewP
             title={t('scan.times.newEntryCount', { count: addedEntries.length })}
             detail={formatHours(sumDurationMinutes(addedEntries))}
           />
-          <PagedRows
-            items={addedEntries}
-            renderRow={entry => renderEntry(entry, formatMinutes(entry.durationMin))}
-          />
+          <PagedRows items={addedEntries} renderRow={entry => renderEntry(entry)} />
         </>
       )}
       {addedEntries.length === 0 && corrections.length === 0 && (

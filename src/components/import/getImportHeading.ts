@@ -4,6 +4,8 @@ import type { Formatters } from '../../i18n/formatters';
 import type { Translator } from '../../i18n/translator';
 import type { SheetHeadingProps } from '../ui/sheets/SheetHeading';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function getOverline(accepted: OrderImport | TimesImport, t: Translator): string {
   const { number } = accepted.aggregate.order;
   if (accepted.kind === 'order') {
@@ -20,10 +22,11 @@ export function getImportHeading(
   { formatDate }: Formatters,
 ): Required<SheetHeadingProps> {
   const { title, customerName, siteAddress, dueDate } = accepted.aggregate.order;
+  const dueText = dueDate && t('scan.order.due', { date: formatDate(dueDate) });
   const details = [
     customerName,
     siteAddress,
-    accepted.kind === 'order' && dueDate && t('scan.order.due', { date: formatDate(dueDate) }),
+    accepted.kind === 'order' && dueText?.replace(/ /g, NO_BREAK_SPACE),
   ];
   return {
     overline: getOverline(accepted, t),

@@ -14,6 +14,7 @@ interface HandOutCardProps {
   onCodeShown(): void;
 }
 
+/** The heading is limited to few lines, so that the whole code is in view without scrolling. */
 export function HandOutCard({ aggregate, codeText, onCodeShown }: HandOutCardProps) {
   const { t } = useTranslation();
   const { number, title, assigneeName, operations, status } = aggregate.order;
@@ -26,10 +27,10 @@ export function HandOutCard({ aggregate, codeText, onCodeShown }: HandOutCardPro
   return (
     <Card style={styles.card}>
       <View style={styles.centered}>
-        <Text variant="label" isCentered>
+        <Text variant="label" isCentered numberOfLines={1}>
           {assigneeName ? t('handOut.numberForAssignee', { number, name: assigneeName }) : number}
         </Text>
-        <Text variant="title" isCentered>
+        <Text variant="title" isCentered numberOfLines={2}>
           {title}
         </Text>
         <Text variant="caption" isCentered>

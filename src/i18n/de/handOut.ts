@@ -5,7 +5,7 @@ export const handOut: typeof english = {
   numberForAssignee: '{{number}} · für {{name}}',
   codeLabel: 'QR-Code von {{number}}',
   drawing: 'Code wird erstellt',
-  tooLarge: 'Zu groß für QR, bitte per E-Mail',
+  tooLarge: 'Zu groß für QR, bitte mailen',
   tooLargeHint:
     'Der Auftrag enthält mehr Text, als in einen Code passt. Per E-Mail kommt alles an.',
   scanHint: 'Auf dem Handy des Mitarbeiters Craftslip öffnen und auf die Scan-Taste tippen.',

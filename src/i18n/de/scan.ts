@@ -1,7 +1,7 @@
 import type { scan as english } from '../en/scan';
 
 export const scan: typeof english = {
-  title: 'Scannen oder importieren',
+  title: 'Scan oder Import',
   chooseFile: 'Datei wählen',
   aimHint: 'Richten Sie die Kamera auf den Code am anderen Handy',
   scanAgain: 'Erneut scannen',
@@ -38,7 +38,7 @@ export const scan: typeof english = {
     title: 'Nichts zu importieren',
     notAWorkOrderHint: 'Craftslip liest eigene Codes und .whorder-Dateien.',
     unknownOrder: '{{orderNumber}} {{title}} · {{duration}} h',
-    unchanged: 'Daraus wurde nichts importiert.',
+    unchanged: 'Aus dieser Datei wird nichts importiert.',
   },
   order: {
     newOrder: 'Neuer Auftrag · {{number}}',
@@ -68,7 +68,7 @@ export const scan: typeof english = {
     correctionCount_one: '{{count}} Korrektur',
     correctionCount_other: '{{count}} Korrekturen',
     nothingNew: 'Es gibt keine neuen Einträge.',
-    overlaps: 'Überschneidung',
+    overlaps: 'Überschneidet einen anderen Eintrag',
     overlapCount_one: '{{count}} Eintrag überschneidet sich mit einem anderen derselben Person.',
     overlapCount_other: '{{count}} Einträge überschneiden sich mit anderen derselben Person.',
     deleted: 'gelöscht',

@@ -56,7 +56,7 @@ export const sendTimes: typeof english = {
     replacesEarlierMails: 'Ersetzt frühere Mails zu {{number}}',
     done: '{{number}} ist erledigt',
     signed: '{{number}} ist von {{name}} unterschrieben',
-    noEntries: 'Keine Einträge zu melden.',
+    noEntries: 'Keine neuen Einträge.',
     seeTable: 'Die Einträge stehen in der angehängten Tabelle.',
     seeTextFile:
       'Für den Text dieser Mail sind es zu viele Einträge. Sie stehen im Anhang {{name}}.',

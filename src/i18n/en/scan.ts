@@ -36,7 +36,7 @@ export const scan = {
     title: 'Nothing to import',
     notAWorkOrderHint: 'Craftslip reads its own codes and .whorder files.',
     unknownOrder: '{{orderNumber}} {{title}} · {{duration}} h',
-    unchanged: 'Nothing was imported from it.',
+    unchanged: 'Nothing is imported from this file.',
   },
   order: {
     newOrder: 'New work order · {{number}}',
@@ -65,7 +65,7 @@ export const scan = {
     correctionCount_one: '{{count}} correction',
     correctionCount_other: '{{count}} corrections',
     nothingNew: 'There are no new entries.',
-    overlaps: 'Overlaps',
+    overlaps: 'Overlaps another entry',
     overlapCount_one: '{{count}} entry overlaps another of the same employee.',
     overlapCount_other: '{{count}} entries overlap others of the same employee.',
     deleted: 'deleted',

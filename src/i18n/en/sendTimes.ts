@@ -54,7 +54,7 @@ export const sendTimes = {
     replacesEarlierMails: 'Replaces earlier mails for {{number}}',
     done: '{{number}} is done',
     signed: '{{number}} is signed by {{name}}',
-    noEntries: 'No entries to report.',
+    noEntries: 'No new entries.',
     seeTable: 'The entries are in the attached table.',
     seeTextFile:
       'The entries are too many for this mail’s text. They are in the attached {{name}}.',

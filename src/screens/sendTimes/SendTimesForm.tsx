@@ -56,7 +56,6 @@ export function SendTimesForm({
     resolver: valibotResolver(recipientFormSchema),
   });
   const singleOrder = orders.length === 1 ? orders[0] : undefined;
-  const hasSentEntries = orders.some(({ entries }) => entries.some(({ sentAt }) => sentAt));
 
   const sendMail = handleSubmit(async ({ recipient }) => {
     if (mail.ok && (await runAction(dispatch(openTimesMail(mail.value, recipient)))).ok) {
@@ -96,7 +95,7 @@ export function SendTimesForm({
         onChange={setFormat}
       />
       <RecipientField control={control} />
-      {hasSentEntries && (
+      {report.hasOptionalEntries && (
         <RowGroup>
           <SwitchRow
             label={t('sendTimes.includeSent')}
