@@ -1,10 +1,13 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SnackbarAction } from '../../hooks/useFeedback';
 import { radius, shadows, sizes, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** With less room beside the action, words would break, so the action moves beneath. */
+const MIN_MESSAGE_WIDTH = 150;
 
 export interface SnackbarContent {
   message: string;
@@ -16,6 +19,7 @@ export const SnackbarContext = createContext<SnackbarContent | null>(null);
 /** Shows the current message. The focused screen or the topmost sheet renders it. */
 export function Snackbar() {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const content = useContext(SnackbarContext);
   if (!content) {
     return null;
@@ -26,7 +30,12 @@ export function Snackbar() {
     <View
       style={[styles.bar, !action && styles.passive, { backgroundColor: colors.inverseSurface }]}
     >
-      <Text role="status" variant="description" color="inverseHeading" style={styles.message}>
+      <Text
+        role="status"
+        variant="description"
+        color="inverseHeading"
+        style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+      >
         {message}
       </Text>
       {action && (
@@ -43,6 +52,8 @@ export function Snackbar() {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     marginHorizontal: spacing.lg,
     marginBottom: spacing.lg,
@@ -50,10 +61,10 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   action: {
     minHeight: sizes.touchTarget,
-    maxWidth: '50%',
+    maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
   },
