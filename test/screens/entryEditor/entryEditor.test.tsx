@@ -2,15 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { markInvoiced } from '../../../src/store/orders/orderThunks';
 import { startPhonesWithOrder, type TestPhone } from '../../factories/testPhone';
 import { pickTime } from '../../pickers';
+import { pressControl } from '../../pressControl';
 import { restartApp } from '../../renderApp';
 
 async function openEditor(phone: TestPhone, rowName: string | RegExp = 'Add entry') {
   const app = await restartApp(phone);
-  const press = async (name: string | RegExp, role = 'button') =>
-    app.user.press(await screen.findByRole(role, { name }));
-  await press(/Miller family/);
-  await press(rowName);
-  return { ...app, press };
+  await pressControl(/Miller family/);
+  await pressControl(rowName);
+  return app;
 }
 
 async function pickInterval(start: string, end: string) {
@@ -20,9 +19,9 @@ async function pickInterval(start: string, end: string) {
 
 test('saves an interval less the default break', async () => {
   const { employee, orderId } = await startPhonesWithOrder({ defaultBreakMin: 30 });
-  const { press, getOrder } = await openEditor(employee);
+  const { getOrder } = await openEditor(employee);
   await pickInterval('07:30', '12:00');
-  await press('Save entry');
+  await pressControl('Save entry');
   expect(getOrder(orderId).entries).toMatchObject([{ breakMin: 30, durationMin: 240 }]);
 });
 
@@ -35,49 +34,49 @@ test('explains the rounding before saving', async () => {
 
 test('shows how a typed duration is read', async () => {
   const { employee } = await startPhonesWithOrder();
-  const { press, user } = await openEditor(employee);
-  await press('Duration only', 'radio');
+  const { user } = await openEditor(employee);
+  await pressControl('Duration only', 'radio');
   await user.type(screen.getByLabelText('Duration'), '1,5');
   expect(screen.getByText('That is 1 h 30 min')).toBeOnTheScreen();
 });
 
 test('refuses an end before the start until Ends next day is on', async () => {
   const { employee } = await startPhonesWithOrder();
-  const { press } = await openEditor(employee);
+  await openEditor(employee);
   await pickInterval('22:00', '02:30');
-  await press('Save entry');
+  await pressControl('Save entry');
   expect(screen.getByText('The end must be after the start')).toBeOnTheScreen();
 });
 
 test('saves a night shift when Ends next day is on', async () => {
   const { employee, orderId } = await startPhonesWithOrder();
-  const { press, getOrder } = await openEditor(employee);
+  const { getOrder } = await openEditor(employee);
   await pickInterval('22:00', '02:30');
-  await press('Ends next day', 'switch');
-  await press('Save entry');
+  await pressControl('Ends next day', 'switch');
+  await pressControl('Save entry');
   expect(getOrder(orderId).entries).toMatchObject([{ end: '2027-01-14T02:30:00+01:00' }]);
 });
 
 test('lets the office record time under another name', async () => {
   const { office, orderId } = await startPhonesWithOrder();
-  const { press, user, getOrder } = await openEditor(office);
+  const { user, getOrder } = await openEditor(office);
   await user.clear(screen.getByLabelText('Employee'));
-  await press('Alex');
+  await pressControl('Alex');
   await pickInterval('08:00', '09:00');
-  await press('Save entry');
+  await pressControl('Save entry');
   expect(getOrder(orderId).entries).toMatchObject([{ employeeName: 'Alex' }]);
 });
 
 test('saves a material whose quantity is typed with a comma', async () => {
   const { employee, orderId } = await startPhonesWithOrder();
   await employee.addEntry(orderId);
-  const { press, user, getOrder } = await openEditor(employee, /08:00–12:00/);
-  await press('Add material');
+  const { user, getOrder } = await openEditor(employee, /08:00–12:00/);
+  await pressControl('Add material');
   await user.type(screen.getByLabelText('Material'), 'Grout');
   await user.paste(screen.getByLabelText('Quantity'), '2,5');
-  await press('kg');
-  await press('Add');
-  await press('Save entry');
+  await pressControl('kg');
+  await pressControl('Add');
+  await pressControl('Save entry');
   expect(getOrder(orderId).entries[0]?.materials).toEqual([
     { name: 'Grout', quantity: 2.5, unit: 'kg' },
   ]);
@@ -86,36 +85,36 @@ test('saves a material whose quantity is typed with a comma', async () => {
 test('fills in the unit of a suggested material', async () => {
   const { employee, orderId } = await startPhonesWithOrder();
   await employee.addEntry(orderId, { materials: [{ name: 'Grout', quantity: 1, unit: 'bag' }] });
-  const { press } = await openEditor(employee);
-  await press('Add material');
-  await press('Grout');
+  await openEditor(employee);
+  await pressControl('Add material');
+  await pressControl('Grout');
   expect(screen.getByLabelText('Unit')).toHaveDisplayValue('bag');
 });
 
 test('keeps the typed values when the write fails', async () => {
   const { employee } = await startPhonesWithOrder();
-  const { press, services } = await openEditor(employee);
+  const { services } = await openEditor(employee);
   await pickInterval('08:00', '09:00');
   services.keyValueStore.failNextWrite();
-  await press('Save entry');
-  await press('OK');
+  await pressControl('Save entry');
+  await pressControl('OK');
   expect(screen.getByRole('button', { name: 'End, 09:00' })).toBeOnTheScreen();
 });
 
 test('asks before a changed form is closed', async () => {
   const { employee } = await startPhonesWithOrder();
-  const { press } = await openEditor(employee);
+  await openEditor(employee);
   await pickTime('Start', '08:00');
-  await press('Close');
+  await pressControl('Close');
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
 
 test('deletes an entry after a confirmation', async () => {
   const { employee, orderId } = await startPhonesWithOrder();
   await employee.addEntry(orderId);
-  const { press, getOrder } = await openEditor(employee, /08:00–12:00/);
-  await press('Delete');
-  await press('Delete entry');
+  const { getOrder } = await openEditor(employee, /08:00–12:00/);
+  await pressControl('Delete');
+  await pressControl('Delete entry');
   expect(getOrder(orderId).entries).toEqual([]);
 });
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { startTimer } from '../../../src/store/timer/timerThunks';
 import { startPhonesWithOrder } from '../../factories/testPhone';
 import { pickTime } from '../../pickers';
+import { pressControl } from '../../pressControl';
 import { restartApp } from '../../renderApp';
 
 async function stopTimerStartedAt1530(stopTimestamp: string) {
@@ -10,10 +11,8 @@ async function stopTimerStartedAt1530(stopTimestamp: string) {
   await employee.dispatch(startTimer({ orderId, operationId: employee.getOperationId(orderId) }));
   employee.services.clock.setTime(stopTimestamp);
   const app = await restartApp(employee);
-  const press = async (name: string | RegExp, role = 'button') =>
-    app.user.press(await screen.findByRole(role, { name }));
-  await press(/^Stop/);
-  return { ...app, press };
+  await pressControl(/^Stop/);
+  return app;
 }
 
 test('asks for the end of a timer that ran overnight', async () => {
@@ -22,10 +21,10 @@ test('asks for the end of a timer that ran overnight', async () => {
 });
 
 test('saves the corrected end and ends the timer', async () => {
-  const { press, getData } = await stopTimerStartedAt1530('2027-01-14T07:00:00+01:00');
+  const { getData } = await stopTimerStartedAt1530('2027-01-14T07:00:00+01:00');
   await pickTime('End', '17:00');
-  await press('Ends next day', 'switch');
-  await press('Save entry');
+  await pressControl('Ends next day', 'switch');
+  await pressControl('Save entry');
   expect(getData()).toMatchObject({ timer: null, orders: [{ entries: [{ durationMin: 90 }] }] });
 });
 
@@ -35,14 +34,14 @@ test('leaves the end empty when the timer ran for several days', async () => {
 });
 
 test('keeps the timer when the review is closed', async () => {
-  const { press, getData } = await stopTimerStartedAt1530('2027-01-13T13:20:00+01:00');
-  await press('Close');
+  const { getData } = await stopTimerStartedAt1530('2027-01-13T13:20:00+01:00');
+  await pressControl('Close');
   expect(getData().timer).toMatchObject({ start: '2027-01-13T15:30:00+01:00' });
 });
 
 test('ends the timer without an entry after Discard is confirmed', async () => {
-  const { press, getData } = await stopTimerStartedAt1530('2027-01-13T15:30:20+01:00');
-  await press('Discard');
-  await press('Discard time');
+  const { getData } = await stopTimerStartedAt1530('2027-01-13T15:30:20+01:00');
+  await pressControl('Discard');
+  await pressControl('Discard time');
   expect(getData()).toMatchObject({ timer: null, orders: [{ entries: [] }] });
 });

@@ -1,0 +1,82 @@
+import { markInvoiced } from '../../src/store/orders/orderThunks';
+import { startTimer } from '../../src/store/timer/timerThunks';
+import type { Phone } from '../browser/harness/openPhone';
+import { startPhonesWithOrder } from '../factories/testPhone';
+import { defineScenario } from './harness/defineScenario';
+
+const MATERIALS = [
+  { name: 'Wall tiles 30 × 60', quantity: 6.5, unit: 'm²' },
+  { name: 'Flexible adhesive', quantity: 2, unit: 'bag' },
+];
+
+async function createEmployeeData() {
+  const { employee, orderId } = await startPhonesWithOrder({ roundingMin: 15 });
+  const night = { date: '2027-01-11', start: '22:00', end: '02:30', endsNextDay: true };
+  await employee.addEntry(orderId, { ...night, breakMin: '20' });
+  await employee.addEntry(orderId, { end: '13:07', breakMin: '30', materials: MATERIALS });
+  return employee.getData();
+}
+
+async function createInvoicedData() {
+  const { office, orderId } = await startPhonesWithOrder();
+  await office.addEntry(orderId, { breakMin: '30', note: 'North wall', materials: MATERIALS });
+  await office.dispatch(markInvoiced(orderId));
+  return office.getData();
+}
+
+async function createForgottenTimerData() {
+  const { employee, orderId } = await startPhonesWithOrder();
+  employee.services.clock.setTime('2027-01-12T15:30:00+01:00');
+  await employee.dispatch(startTimer({ orderId, operationId: employee.getOperationId(orderId) }));
+  return employee.getData();
+}
+
+async function openEditor({ page }: Phone, rowName: string) {
+  await page.getByRole('button', { name: 'Miller family' }).click();
+  await page.getByRole('button', { name: rowName }).first().click();
+}
+
+defineScenario('interval', { data: createEmployeeData }, phone => openEditor(phone, '08:00'));
+
+defineScenario('next-day', { data: createEmployeeData }, phone => openEditor(phone, '22:00'));
+
+defineScenario('error', { data: createEmployeeData }, async phone => {
+  await openEditor(phone, '22:00');
+  await phone.page.getByRole('switch').click();
+  await phone.page.getByRole('button', { name: phone.t('entryEditor.save') }).click();
+});
+
+defineScenario('duration-for-office', { data: 'office' }, async phone => {
+  const { page, t } = phone;
+  await openEditor(phone, t('orderDetail.actions.addEntry'));
+  await page.getByRole('radio', { name: t('entryEditor.modes.duration') }).click();
+  await page.getByRole('textbox', { name: t('entryEditor.duration') }).fill('1,5');
+});
+
+defineScenario('time-picker', { data: createEmployeeData }, async phone => {
+  await openEditor(phone, '08:00');
+  await phone.page.getByRole('button', { name: `${phone.t('entryEditor.end')},` }).click();
+});
+
+defineScenario('materials', { data: createEmployeeData }, async phone => {
+  await openEditor(phone, '08:00');
+  await phone.page.getByText(phone.t('materials.add')).scrollIntoViewIfNeeded();
+});
+
+defineScenario('material-sheet', { data: createEmployeeData }, async phone => {
+  await openEditor(phone, '08:00');
+  await phone.page.getByText(phone.t('materials.add')).click();
+});
+
+defineScenario('delete', { data: createEmployeeData }, async phone => {
+  await openEditor(phone, '08:00');
+  await phone.page.getByRole('button', { name: phone.t('common.delete'), exact: true }).click();
+});
+
+defineScenario('read-only', { data: createInvoicedData }, phone => openEditor(phone, '08:00'));
+
+defineScenario(
+  'forgotten-timer',
+  { data: createForgottenTimerData, now: '2027-01-13T07:00:00+01:00' },
+  ({ page, t }) => page.getByRole('button', { name: t('timer.stop') }).click(),
+);
