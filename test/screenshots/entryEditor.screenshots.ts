@@ -1,6 +1,6 @@
 import { markInvoiced } from '../../src/store/orders/orderThunks';
 import { startTimer } from '../../src/store/timer/timerThunks';
-import type { Phone } from '../browser/harness/openPhone';
+import type { BrowserPhone } from '../browser/harness/openPhone';
 import { startPhonesWithOrder } from '../factories/testPhone';
 import { defineScenario } from './harness/defineScenario';
 
@@ -31,7 +31,7 @@ async function createForgottenTimerData() {
   return employee.getData();
 }
 
-async function openEditor({ page }: Phone, rowName: string) {
+async function openEditor({ page }: BrowserPhone, rowName: string) {
   await page.getByRole('button', { name: 'Miller family' }).click();
   await page.getByRole('button', { name: rowName }).first().click();
 }

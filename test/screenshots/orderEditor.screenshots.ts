@@ -1,14 +1,14 @@
-import type { Phone } from '../browser/harness/openPhone';
+import type { BrowserPhone } from '../browser/harness/openPhone';
 import { buildOperationInput } from '../factories/formValues';
 import { startOfficePhone } from '../factories/testPhone';
 import { defineScenario } from './harness/defineScenario';
 
-async function openNewOrder({ page, t }: Phone) {
+async function openNewOrder({ page, t }: BrowserPhone) {
   await page.getByRole('button', { name: t('orders.menu.title') }).click();
   await page.getByRole('button', { name: t('orders.create') }).click();
 }
 
-async function editOrder({ page, t }: Phone, title: string) {
+async function editOrder({ page, t }: BrowserPhone, title: string) {
   await page.getByRole('button', { name: title }).last().click();
   await page.getByRole('button', { name: t('common.moreActions') }).click();
   await page

@@ -13,7 +13,7 @@ async function openNewOrder(office: TestPhone) {
 
 async function openFromMenu(office: TestPhone, action: RegExp) {
   const app = await restartApp(office);
-  await pressControl(/^WO-0001/);
+  await pressControl(/Miller family/);
   await pressControl('More actions');
   await pressControl(action);
   return app;
