@@ -1,3 +1,4 @@
+import { startTimer } from '../../src/store/timer/timerThunks';
 import type { BrowserPhone } from '../browser/harness/openPhone';
 import { buildOperationInput } from '../factories/formValues';
 import { startOfficePhone } from '../factories/testPhone';
@@ -10,11 +11,7 @@ async function openNewOrder({ page, t }: BrowserPhone) {
 
 async function editOrder({ page, t }: BrowserPhone, title: string) {
   await page.getByRole('button', { name: title }).last().click();
-  await page.getByRole('button', { name: t('common.moreActions') }).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('common.edit') })
-    .click();
+  await page.getByRole('button', { name: t('orderDetail.actions.edit') }).click();
   await page.getByText(t('orderEditor.addOperation')).scrollIntoViewIfNeeded();
 }
 
@@ -23,7 +20,8 @@ async function createDataWith50Operations() {
   const operations = Array.from({ length: 50 }, (_, index) =>
     buildOperationInput({ name: `Radiator in flat ${index + 1}`, plannedHours: 1.5 }),
   );
-  await office.addEntry(await office.createOrder({ title: 'Radiators', operations }));
+  const orderId = await office.createOrder({ title: 'Radiators', operations });
+  await office.dispatch(startTimer({ orderId, operationId: office.getOperationId(orderId) }));
   return office.getData();
 }
 

@@ -20,7 +20,7 @@ export function BreakField({ control }: { control: Control<EntryFormValues> }) {
     return (
       <Chip
         key={minutes}
-        label={isSelected || minutes === '0' ? fullLabel : minutes}
+        label={minutes === '0' ? fullLabel : minutes}
         accessibilityLabel={fullLabel}
         isSelected={isSelected}
         onPress={() => {
@@ -33,7 +33,7 @@ export function BreakField({ control }: { control: Control<EntryFormValues> }) {
 
   return (
     <>
-      <Field label={t('common.break')} error={isCustom ? undefined : fieldState.error}>
+      <Field label={t('entryEditor.breakMinutes')} error={isCustom ? undefined : fieldState.error}>
         <ChipRow>
           {PRESET_MINUTES.map(renderPreset)}
           <Chip
@@ -45,7 +45,8 @@ export function BreakField({ control }: { control: Control<EntryFormValues> }) {
       </Field>
       {isCustom && (
         <TextField
-          label={t('entryEditor.breakMinutes')}
+          label={t('entryEditor.customBreak')}
+          unit={t('entryEditor.minuteUnit')}
           icon="coffee-outline"
           inputMode="numeric"
           returnKeyType="done"

@@ -63,5 +63,5 @@ export function EntryFields({ control, order }: EntryFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
+  card: { gap: spacing.md },
 });

@@ -138,5 +138,5 @@ export function OrderDetailsFields({ form }: { form: UseFormReturn<OrderFormValu
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
+  card: { gap: spacing.md },
 });

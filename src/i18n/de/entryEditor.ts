@@ -14,6 +14,8 @@ export const entryEditor: typeof english = {
   endsNextDay: 'Endet am Folgetag',
   otherBreak: 'Andere',
   breakMinutes: 'Pause in Minuten',
+  customBreak: 'Andere Pause',
+  minuteUnit: 'Min.',
   duration: 'Dauer',
   durationPlaceholder: '1:30 oder 1,5',
   parsedDuration: 'Das sind {{hours}} Std. {{minutes}} Min.',

@@ -5,7 +5,7 @@ export const welcome: typeof english = {
   promise:
     'Craftslip arbeitet offline und braucht kein Konto. Ihre Daten bleiben auf diesem Handy.',
   roleQuestion: 'Wofür nutzen Sie die App?',
-  roles: { office: 'Aufträge anlegen, Stunden sammeln', employee: 'Meine Zeit vor Ort erfassen' },
+  roles: { office: 'Aufträge und Stunden führen', employee: 'Meine Zeit vor Ort erfassen' },
   name: 'Ihr Name',
   start: 'Loslegen',
 };

@@ -12,6 +12,8 @@ export const entryEditor = {
   endsNextDay: 'Ends next day',
   otherBreak: 'Other',
   breakMinutes: 'Break in minutes',
+  customBreak: 'Other break',
+  minuteUnit: 'min',
   duration: 'Duration',
   durationPlaceholder: '1:30 or 1.5',
   parsedDuration: 'That is {{hours}} h {{minutes}} min',

@@ -11,10 +11,15 @@ async function openNewOrder(office: TestPhone) {
   return app;
 }
 
-async function openFromMenu(office: TestPhone, action: RegExp) {
+async function openFromFooter(office: TestPhone, action: RegExp) {
   const app = await restartApp(office);
   await pressControl(/Miller family/);
-  await pressControl('More actions');
+  await pressControl(action);
+  return app;
+}
+
+async function openFromMenu(office: TestPhone, action: RegExp) {
+  const app = await openFromFooter(office, /^More actions/);
   await pressControl(action);
   return app;
 }
@@ -75,7 +80,7 @@ test('asks before a changed order is closed', async () => {
 test('saves the new sequence after an operation is moved up', async () => {
   const office = await startOfficePhone();
   const orderId = await office.createOrder();
-  const app = await openFromMenu(office, /^Edit/);
+  const app = await openFromFooter(office, /^Edit/);
   await pressControl('Move Fit fixtures up');
   await pressControl('Save order');
   expect(listOperationNames(app, orderId)).toEqual(['Strip out', 'Fit fixtures', 'Tiling']);
@@ -84,7 +89,7 @@ test('saves the new sequence after an operation is moved up', async () => {
 test('deletes an operation that has no entries', async () => {
   const office = await startOfficePhone();
   const orderId = await office.createOrder();
-  const app = await openFromMenu(office, /^Edit/);
+  const app = await openFromFooter(office, /^Edit/);
   await pressControl(/^Tiling/);
   await pressControl('Delete');
   await pressControl('Save order');
@@ -103,7 +108,7 @@ test('blocks deleting an operation that has entries', async () => {
 test('refuses a 51st operation', async () => {
   const office = await startOfficePhone();
   await office.createOrder({ operations: Array.from({ length: 50 }, () => buildOperationInput()) });
-  const { user } = await openFromMenu(office, /^Edit/);
+  const { user } = await openFromFooter(office, /^Edit/);
   await user.press(screen.getByText('Add operation'));
   expect(screen.getByText('An order holds up to 50 operations')).toBeOnTheScreen();
 });

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     fontSize: 16,
   },
   afterIcon: { paddingLeft: 41 },
-  multiline: { minHeight: 88, maxHeight: 180, textAlignVertical: 'top' },
+  multiline: { minHeight: 68, maxHeight: 180, textAlignVertical: 'top' },
   icon: { position: 'absolute', left: 13, pointerEvents: 'none' },
   firstLineIcon: { top: spacing.md },
 });
