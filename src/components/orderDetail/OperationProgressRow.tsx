@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { OperationProgress } from '../../domain/orders/orderBreakdown';
+import type { OperationProgress } from '../../domain/orders/operationProgress';
 import { canRecordTime } from '../../domain/orders/orderStatus';
 import { formatMinutes } from '../../domain/time/durationText';
 import { spacing } from '../../theme/metrics';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, type SectionListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { formatQuantity } from '../../documents/hoursText';
 import { createOverlapLookup } from '../../domain/entries/overlapLookup';
+import { sumOrderMaterials } from '../../domain/hours/subtotals';
 import {
   listOperationProgress,
   type OperationProgress,
-  sumOrderMaterials,
-} from '../../domain/orders/orderBreakdown';
+} from '../../domain/orders/operationProgress';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
 import { selectOrders } from '../../store/selectors';
@@ -53,7 +53,7 @@ export function OrderDetailList({ aggregate, profile, onAddEntry }: OrderDetailL
   const orders = useAppSelector(selectOrders);
   const [areMaterialsExpanded, setAreMaterialsExpanded] = useState(false);
   const operations = useMemo(() => listOperationProgress(aggregate), [aggregate]);
-  const materials = useMemo(() => sumOrderMaterials(aggregate), [aggregate]);
+  const materials = useMemo(() => sumOrderMaterials([aggregate]), [aggregate]);
   const entries = useMemo(() => [...aggregate.entries].reverse(), [aggregate.entries]);
   const isOverlapping = useMemo(() => createOverlapLookup(orders, entries), [orders, entries]);
   const { order } = aggregate;

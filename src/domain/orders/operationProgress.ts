@@ -1,8 +1,6 @@
 import type { Operation, OrderRecords } from '../../types/order';
-import type { Material } from '../../types/timeEntry';
 import { groupBy } from '../../utils/collections';
 import { sumDurationMinutes } from '../entries/entryState';
-import { sumMaterials } from '../entries/materials';
 import { sumPlannedMinutes } from './operations';
 
 export interface OperationProgress {
@@ -19,8 +17,4 @@ export function listOperationProgress({ order, entries }: OrderRecords): Operati
     recordedMinutes: sumDurationMinutes(entriesByOperationId.get(operation.id) ?? []),
     plannedMinutes: sumPlannedMinutes([operation]),
   }));
-}
-
-export function sumOrderMaterials({ entries }: OrderRecords): Material[] {
-  return sumMaterials(entries.flatMap(entry => entry.materials));
 }
