@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../components/common/EmptyState';
 import { ORDER_ACTION_ICONS } from '../components/orderDetail/orderActionIcons';
 import { OrderDetailList } from '../components/orderDetail/OrderDetailList';
@@ -18,12 +19,17 @@ import type { OrderAggregate } from '../types/order';
 import type { Profile } from '../types/profile';
 import { ConfirmActionSheet } from './modals/orderDetail/ConfirmActionSheet';
 
+/** Below this width, two buttons would stack and leave little room for the list. */
+const MIN_TWO_BUTTON_WIDTH = 340;
+
 function OrderDetail({ aggregate, profile }: { aggregate: OrderAggregate; profile: Profile }) {
   const { t } = useTranslation();
   const { order } = aggregate;
   const { handlers, pendingAction, closeSheet } = useOrderActions(order);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const { footerActions, menuActions } = listOrderActions(aggregate, profile.role);
+  const { width, fontScale } = useWindowDimensions();
+  const maxFooterCount = width / fontScale < MIN_TWO_BUTTON_WIDTH ? 1 : 2;
+  const { footerActions, menuActions } = listOrderActions(aggregate, profile.role, maxFooterCount);
 
   const getControlProps = (action: OrderAction) => ({
     label: t(`orderDetail.actions.${action}`),

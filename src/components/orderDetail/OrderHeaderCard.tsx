@@ -16,6 +16,8 @@ import { Touchable } from '../ui/Touchable';
 import { ExpandableText } from './ExpandableText';
 import { OrderFact } from './OrderFact';
 
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 export function OrderHeaderCard({ order }: { order: WorkOrder }) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -40,7 +42,10 @@ export function OrderHeaderCard({ order }: { order: WorkOrder }) {
   return (
     <Card hasCornerCircle style={styles.card}>
       <StatusPill status={order.status} />
-      <Text role="heading" variant="screenTitle">
+      <Text
+        role="heading"
+        variant={order.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'screenTitle'}
+      >
         {order.title}
       </Text>
       <View style={styles.body}>
@@ -67,7 +72,7 @@ export function OrderHeaderCard({ order }: { order: WorkOrder }) {
           {dueDate !== null && (
             <OrderFact
               icon="calendar-blank-outline"
-              text={dueTexts.filter(Boolean).join(' · ')}
+              text={dueTexts.filter(Boolean).join('\n')}
               color={isOverdue ? 'error' : undefined}
               weight={isOverdue ? 'semiBold' : undefined}
             />

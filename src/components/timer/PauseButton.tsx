@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { useTimerControls } from '../../hooks/useTimerControls';
-import { IconButton } from '../ui/IconButton';
 import { sizes } from '../../theme/metrics';
+import { IconButton } from '../ui/IconButton';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 

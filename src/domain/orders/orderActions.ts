@@ -90,13 +90,13 @@ function getAvailability(aggregate: OrderAggregate, role: Role): Record<OrderAct
 }
 
 /** Divides the actions that `role` can take on the order between the footer and the menu. */
-export function listOrderActions(aggregate: OrderAggregate, role: Role) {
+export function listOrderActions(aggregate: OrderAggregate, role: Role, maxFooterCount = 2) {
   const availability = getAvailability(aggregate, role);
-  const candidates = FOOTER_CANDIDATES[role][aggregate.order.status];
-  return {
-    footerActions: candidates.filter(action => availability[action]),
-    menuActions: ORDER_ACTIONS.filter(
-      action => availability[action] && !candidates.includes(action),
-    ),
-  };
+  const footerActions = FOOTER_CANDIDATES[role][aggregate.order.status]
+    .filter(action => availability[action])
+    .slice(-maxFooterCount);
+  const menuActions = ORDER_ACTIONS.filter(
+    action => availability[action] && !footerActions.includes(action),
+  );
+  return { footerActions, menuActions };
 }

@@ -33,7 +33,7 @@ export const orderDetail: typeof english = {
     notSent: 'Nicht gesendet',
     sent: 'Gesendet: {{time}}',
     delete: 'Eintrag für {{operation}} löschen',
-    emptyTitle: 'Noch keine Zeiten',
+    emptyTitle: 'Keine Zeiten erfasst',
     emptyHints: {
       office: 'Hier erscheinen importierte und selbst erfasste Zeiten.',
       employee: 'Die Starttaste am Arbeitsgang startet die Stoppuhr.',
@@ -100,7 +100,7 @@ export const orderDetail: typeof english = {
   },
   deletion: {
     title: '{{number}} löschen?',
-    message: 'Mit dem Auftrag wird endgültig gelöscht: {{parts}}.',
+    message: 'Ebenfalls gelöscht: {{parts}}. Das lässt sich nicht rückgängig machen.',
     signatureCount_one: '{{count}} Unterschrift',
     signatureCount_other: '{{count}} Unterschriften',
     reminderCount_one: '{{count}} Erinnerung',

@@ -11,7 +11,7 @@ export const timer: typeof english = {
   resume: 'Stoppuhr fortsetzen',
   stop: 'Stoppuhr stoppen',
   paused: 'Pausiert',
-  saved: '{{duration}} h für {{operation}} gespeichert',
+  saved: '{{duration}} h für {{operation}} erfasst',
   addDetails: 'Notiz oder Material',
   switch: {
     title: 'Laufende Stoppuhr stoppen?',

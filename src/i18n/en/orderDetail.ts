@@ -31,7 +31,7 @@ export const orderDetail = {
     notSent: 'Not sent',
     sent: 'Sent: {{time}}',
     delete: 'Delete entry for {{operation}}',
-    emptyTitle: 'No time recorded yet',
+    emptyTitle: 'No time recorded',
     emptyHints: {
       office: 'Times that you import or record yourself appear here.',
       employee: 'Tap the play button of an operation to start the timer.',
@@ -98,7 +98,7 @@ export const orderDetail = {
   },
   deletion: {
     title: 'Delete {{number}}?',
-    message: 'This also deletes {{parts}}, and cannot be undone.',
+    message: 'Deleted with it: {{parts}}. This cannot be undone.',
     signatureCount_one: '{{count}} signature',
     signatureCount_other: '{{count}} signatures',
     reminderCount_one: '{{count}} reminder',

@@ -5,7 +5,6 @@ import { ConfirmSheet } from '../../../components/ui/sheets/ConfirmSheet';
 import { Text } from '../../../components/ui/Text';
 import { requiresInvoicing } from '../../../domain/orders/orderActions';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { selectReminders } from '../../../store/selectors';
 import type { OrderAggregate } from '../../../types/order';
 import type { Role } from '../../../types/profile';
@@ -26,15 +25,13 @@ export function DeleteOrderSheet({
   onClose,
 }: DeleteOrderSheetProps) {
   const { t } = useTranslation();
-  const { formatHours } = useFormatters();
-  const { order, entries, signatures, summary } = aggregate;
+  const { order, entries, signatures } = aggregate;
   const reminderCount = useAppSelector(selectReminders).filter(
     ({ orderId }) => orderId === order.id,
   ).length;
   const deletedParts = [
     t('common.operationCount', { count: order.operations.length }),
-    entries.length > 0 &&
-      `${t('common.entryCount', { count: entries.length })} (${formatHours(summary.recordedMinutes)})`,
+    entries.length > 0 && t('common.entryCount', { count: entries.length }),
     signatures.length > 0 && t('orderDetail.deletion.signatureCount', { count: signatures.length }),
     reminderCount > 0 && t('orderDetail.deletion.reminderCount', { count: reminderCount }),
   ];
