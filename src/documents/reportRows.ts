@@ -1,3 +1,4 @@
+import type { OrderEntries } from '../domain/hours/filterEntries';
 import type { WorkOrder } from '../types/order';
 import type { TimeEntry } from '../types/timeEntry';
 import { compareStrings } from '../utils/collections';
@@ -5,12 +6,6 @@ import { compareStrings } from '../utils/collections';
 export interface ReportRow {
   order: WorkOrder;
   entry: TimeEntry;
-}
-
-export interface OrderEntries {
-  order: WorkOrder;
-  /** Sorted by `start`. */
-  entries: readonly TimeEntry[];
 }
 
 /** Returns the rows of a text, table or timesheet, sorted by order number and then by start. */

@@ -12,7 +12,7 @@ const MIN_GROUPED_VALUE = 10_000;
 export function formatNumber(value: number, language: Language, fractionDigits?: number): string {
   const { group, decimal } = SEPARATORS[language];
   const text = fractionDigits === undefined ? String(value) : value.toFixed(fractionDigits);
-  const [integerPart = '', fractionPart] = text.split('.');
+  const [integerPart = '', fractionPart] = text.replace('-', '−').split('.');
   const groupedPart =
     Math.abs(value) < MIN_GROUPED_VALUE
       ? integerPart

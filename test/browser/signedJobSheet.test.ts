@@ -1,14 +1,7 @@
 import { startPhonesWithOrder } from '../factories/testPhone';
 import { drawSignature } from './harness/drawSignature';
 import { openPhone, type BrowserPhone } from './harness/openPhone';
-import { waitUntilIdle } from './harness/waitUntilIdle';
-
-async function pressButtons({ page }: BrowserPhone, ...names: string[]) {
-  for (const name of names) {
-    await page.getByRole('button', { name, exact: true }).last().click();
-    await waitUntilIdle(page);
-  }
-}
+import { pressButtons } from './harness/pressButtons';
 
 async function recordWork(phone: BrowserPhone) {
   const { page } = phone;

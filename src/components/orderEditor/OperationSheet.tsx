@@ -32,6 +32,8 @@ export function OperationSheet(props: OperationSheetProps) {
   });
   const confirmClose = useConfirmedClose(formState.isDirty, onClose);
 
+  // After Add another, Done on the untouched form ends the series.
+  const handleDonePress = formState.isDirty ? handleSubmit(values => onSave(values)) : onClose;
   const handleAddAnotherPress = handleSubmit(values => {
     onSaveAndAdd(values);
     setFocus('name');
@@ -49,7 +51,7 @@ export function OperationSheet(props: OperationSheetProps) {
             variant="outline"
             onPress={isNew ? handleAddAnotherPress : onDelete}
           />
-          <Button label={t('common.done')} onPress={handleSubmit(values => onSave(values))} />
+          <Button label={t('common.done')} onPress={handleDonePress} />
         </ButtonRow>
       }
     >

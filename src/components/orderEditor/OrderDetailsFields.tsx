@@ -10,10 +10,7 @@ import {
 } from '../../store/suggestions/suggestionSelectors';
 import { spacing } from '../../theme/metrics';
 import { Card } from '../ui/Card';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
 import { DateField } from '../ui/fields/DateField';
-import { FieldRow } from '../ui/fields/FieldRow';
 import { FormTextField } from '../ui/fields/FormTextField';
 
 export function OrderDetailsFields({ form }: { form: UseFormReturn<OrderFormValues> }) {
@@ -25,12 +22,8 @@ export function OrderDetailsFields({ form }: { form: UseFormReturn<OrderFormValu
     control,
     name: ['customerName', 'assigneeName'],
   });
-  const employeeNames = matchSuggestions(employees, assigneeName);
 
-  function fillField(
-    name: 'customerName' | 'siteAddress' | 'customerPhone' | 'assigneeName',
-    text: string,
-  ) {
+  function fillField(name: 'customerName' | 'siteAddress' | 'customerPhone', text: string) {
     setValue(name, text, { shouldDirty: true, shouldValidate: true });
   }
 
@@ -87,44 +80,30 @@ export function OrderDetailsFields({ form }: { form: UseFormReturn<OrderFormValu
         inputMode="tel"
         returnKeyType="done"
       />
-      <FieldRow>
-        <Controller
-          control={control}
-          name="dueDate"
-          render={({ field, fieldState }) => (
-            <DateField
-              label={t('orderEditor.dueDate')}
-              placeholder={t('common.none')}
-              isCompact
-              value={field.value}
-              onChange={field.onChange}
-              onClear={() => field.onChange(null)}
-              error={fieldState.error}
-            />
-          )}
-        />
-        <FormTextField
-          control={control}
-          name="assigneeName"
-          label={t('orderEditor.assignee')}
-          icon="account-hard-hat-outline"
-          autoCapitalize="words"
-          autoCorrect={false}
-          {...focusOnSubmit('notes')}
-        />
-      </FieldRow>
-      {employeeNames.length > 0 && (
-        <ChipRow isScrollable>
-          {employeeNames.map(name => (
-            <Chip
-              key={name}
-              label={name}
-              icon="account-hard-hat-outline"
-              onPress={() => fillField('assigneeName', name)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <Controller
+        control={control}
+        name="dueDate"
+        render={({ field, fieldState }) => (
+          <DateField
+            label={t('orderEditor.dueDate')}
+            placeholder={t('common.none')}
+            value={field.value}
+            onChange={field.onChange}
+            onClear={() => field.onChange(null)}
+            error={fieldState.error}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="assigneeName"
+        label={t('orderEditor.assignee')}
+        icon="account-hard-hat-outline"
+        autoCapitalize="words"
+        autoCorrect={false}
+        suggestions={matchSuggestions(employees, assigneeName)}
+        {...focusOnSubmit('notes')}
+      />
       <FormTextField
         control={control}
         name="notes"

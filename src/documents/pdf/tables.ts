@@ -4,7 +4,7 @@ import { getLocalDate } from '../../domain/time/timestamps';
 import type { Material, TimeEntry } from '../../types/timeEntry';
 import { groupBy } from '../../utils/collections';
 import { formatQuantity } from '../hoursText';
-import type { OrderEntries } from '../reportRows';
+import type { OrderEntries } from '../../domain/hours/filterEntries';
 import { html, type Html } from './html';
 import type { PdfContext } from './pdfContext';
 import { formatInterval } from './sheetText';

@@ -8,15 +8,12 @@ import { PickerField, type PickerFieldOptions } from './PickerField';
 interface DateFieldProps extends PickerFieldOptions {
   value: IsoDate | null;
   onChange(value: IsoDate): void;
-  /** Omits "Today", for a field that shares its row. */
-  isCompact?: boolean;
 }
 
-export function DateField({ value, onChange, isCompact, ...fieldProps }: DateFieldProps) {
+export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
   const { t } = useTranslation();
-  const { formatDate, formatDateWithRelativeDay } = useFormatters();
+  const { formatDateWithRelativeDay } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
-  const formatValue = isCompact ? formatDate : formatDateWithRelativeDay;
 
   return (
     <>
@@ -24,7 +21,7 @@ export function DateField({ value, onChange, isCompact, ...fieldProps }: DateFie
         placeholder={t('common.selectDate')}
         {...fieldProps}
         icon="calendar-blank-outline"
-        text={value ? formatValue(value) : undefined}
+        text={value ? formatDateWithRelativeDay(value) : undefined}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
