@@ -37,11 +37,9 @@ function TextLine({ row, context }: RowProps) {
 function TableRow({ row: { order, entry } }: RowProps) {
   return (
     <View accessible style={styles.tableRow}>
-      <Text variant="caption" isTabular>
-        {getLocalDate(entry.start)}
-      </Text>
+      <Text variant="caption">{getLocalDate(entry.start)}</Text>
       <Text style={[styles.line, styles.operationCell]}>
-        {getOperationName(order, entry.operationId)}
+        {`${order.number} ${getOperationName(order, entry.operationId)}`}
       </Text>
       <Text variant="captionStrong" isTabular>
         {formatMinutes(entry.durationMin)}

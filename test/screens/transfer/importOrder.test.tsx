@@ -38,6 +38,16 @@ describe('a new order', () => {
     expect(screen.getByRole('heading', { name: 'WO-0012' })).toBeOnTheScreen();
   });
 
+  test('ignores Cancel while it is being stored', async () => {
+    const app = await previewSample();
+    app.services.keyValueStore.setMany = () => new Promise(() => {});
+    await app.pressButton('Import');
+
+    await app.pressButton('Cancel');
+
+    expect(screen.getByText('New work order · WO-0012')).toBeOnTheScreen();
+  });
+
   test('can be imported again from the same preview after a failed write', async () => {
     const app = await previewSample();
     app.services.keyValueStore.failNextWrite();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ImportReport, ImportSource } from '../../../domain/transfer/importFiles';
 import { summarizeImport } from '../../../domain/transfer/importSummary';
 import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useAsyncHandler } from '../../../hooks/useAsyncHandler';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { importSources, previewImport } from '../../../store/transfer/transferThunks';
@@ -52,11 +53,22 @@ export function ImportSheet({ sources, onCancel, onImported }: ImportSheetProps)
     }
   }
 
+  const importer = useAsyncHandler(handleImport);
+
+  // A write cannot be cancelled, and closing the sheet during it would hide its result.
+  function handleCancel() {
+    if (!importer.isPending) {
+      onCancel();
+    }
+  }
+
   if (result) {
     const { orderIds } = summarizeImport(result);
     return <ImportResultSheet report={result} onClose={() => onImported(orderIds)} />;
   }
   return (
-    preview && <ImportPreviewSheet report={preview} onImport={handleImport} onCancel={onCancel} />
+    preview && (
+      <ImportPreviewSheet report={preview} onImport={importer.run} onCancel={handleCancel} />
+    )
   );
 }
