@@ -65,6 +65,7 @@ describe('a damaged value', () => {
     { field: 'orders.0.order.id', value: '../x', code: 'idInvalid' },
     { field: 'orders.0.order.status', value: 'paid', code: 'valueInvalid' },
     { field: 'orders.0.order.createdAt', value: '2027-01-13', code: 'dateInvalid' },
+    { field: `${ENTRY}.start`, value: '9999-12-31T08:00:00+01:00', code: 'dateInvalid' },
     { field: 'orders.0.order.operations.1.position', value: 0, code: 'valueInvalid' },
     { field: 'orders.0.signatures.0.path', value: '<script>', code: 'valueInvalid' },
     { field: `${ENTRY}.start`, value: '2027-02-30T08:00:00+01:00', code: 'dateInvalid' },

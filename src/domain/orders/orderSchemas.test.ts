@@ -42,3 +42,10 @@ test('counts a title in code points', () => {
   const values = buildOrderFormValues({ title: '🔧'.repeat(80) });
   expect(parseInput(orderFormSchema, values).ok).toBe(true);
 });
+
+test('trims a phone number that has a space after a direction mark', () => {
+  const values = buildOrderFormValues({ customerPhone: '\u200e +49 30 1' });
+  expect(parseInput(orderFormSchema, values)).toMatchObject({
+    value: { customerPhone: '+49 30 1' },
+  });
+});

@@ -62,7 +62,7 @@ export const orderDetailsSchema = v.object({
   customerPhone: v.pipe(
     createLineSchema(LIMITS.maxPhoneLength, 'phoneInvalid'),
     // A number copied from a contacts app can hold direction marks and typographic dashes.
-    v.transform(text => text.replace(/[\u200e\u200f\u202a-\u202e]/g, '')),
+    v.transform(text => text.replace(/[\u200e\u200f\u202a-\u202e]/g, '').trim()),
     v.regex(/^$|^(?=.*\d)[\d\s+()./\u2010-\u2015-]+$/, 'phoneInvalid'),
   ),
   siteAddress: createLineSchema(LIMITS.maxAddressLength, 'addressTooLong'),

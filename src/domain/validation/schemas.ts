@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { ErrorCode } from '../../types/result';
 import { cleanMultiline, cleanSingleLine, countCodePoints } from '../../utils/text';
 import { isValidDate } from '../time/calendar';
-import { isIsoTimestamp } from '../time/importedTimestamp';
+import { isIsoTimestamp, normalizeUtcTimestamp } from '../time/importedTimestamp';
 
 // The message of every validation is an `ErrorCode`, which the interface translates.
 
@@ -65,8 +65,4 @@ export const localTimestampSchema = v.pipe(
 );
 
 /** Any instant with an offset or `Z`, converted to a `UtcTimestamp`. */
-export const utcTimestampSchema = v.pipe(
-  isoTimestampSchema,
-  createCheck(text => !Number.isNaN(Date.parse(text)), 'dateInvalid'),
-  v.transform(text => new Date(text).toISOString()),
-);
+export const utcTimestampSchema = v.pipe(isoTimestampSchema, v.transform(normalizeUtcTimestamp));
