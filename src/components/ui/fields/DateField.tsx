@@ -8,12 +8,15 @@ import { PickerField, type PickerFieldOptions } from './PickerField';
 interface DateFieldProps extends PickerFieldOptions {
   value: IsoDate | null;
   onChange(value: IsoDate): void;
+  /** Omits "Today", for a field that shares its row. */
+  isCompact?: boolean;
 }
 
-export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
+export function DateField({ value, onChange, isCompact, ...fieldProps }: DateFieldProps) {
   const { t } = useTranslation();
-  const { formatDateWithRelativeDay } = useFormatters();
+  const { formatDate, formatDateWithRelativeDay } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
+  const formatValue = isCompact ? formatDate : formatDateWithRelativeDay;
 
   return (
     <>
@@ -21,7 +24,7 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
         placeholder={t('common.selectDate')}
         {...fieldProps}
         icon="calendar-blank-outline"
-        text={value ? formatDateWithRelativeDay(value) : undefined}
+        text={value ? formatValue(value) : undefined}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
