@@ -1,11 +1,9 @@
 import { isAdjustment } from '../domain/entries/entryState';
 import { getOperationName } from '../domain/orders/operations';
-import { countDaysBetween } from '../domain/time/calendar';
 import { formatMinutes } from '../domain/time/durationText';
-import { getLocalDate, getLocalTime } from '../domain/time/timestamps';
+import { formatDayOffset, getLocalDate, getLocalTime } from '../domain/time/timestamps';
 import { formatNumber } from '../i18n/formatNumber';
 import type { Language } from '../types/profile';
-import type { LocalTimestamp } from '../types/time';
 import type { Material } from '../types/timeEntry';
 import { groupBy } from '../utils/collections';
 import { normalizeName } from '../utils/text';
@@ -14,15 +12,16 @@ import { sumRowMinutes, type ReportRow } from './reportRows';
 
 const INDENT = '  ';
 
-/** Returns ` (+1)` for an end on the day after the start, and no text for the same day. */
-export function formatDayOffset(start: LocalTimestamp, end: LocalTimestamp): string {
-  const dayCount = countDaysBetween(getLocalDate(start), getLocalDate(end));
-  return dayCount > 0 ? ` (+${dayCount})` : '';
-}
-
 /** Returns `2.5 m²`, or `3` without a unit. */
 export function formatQuantity({ quantity, unit }: Material, language: Language): string {
   return `${formatNumber(quantity, language)} ${unit}`.trim();
+}
+
+/** Returns `6.5 m² Floor tiles · 2 bags Tile adhesive`. */
+export function formatMaterials(materials: readonly Material[], language: Language): string {
+  return materials
+    .map(material => `${formatQuantity(material, language)} ${material.name}`)
+    .join(' · ');
 }
 
 /** Returns `WO-0012 Bathroom renovation – Tiling: 2024-05-06 07:30–12:00, break 30, 4:00 h`. */

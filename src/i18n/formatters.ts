@@ -2,9 +2,15 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/de';
 import { countDaysBetween } from '../domain/time/calendar';
 import { formatMinutes } from '../domain/time/durationText';
-import { getLocalDate, getLocalTime, toLocalTimestamp } from '../domain/time/timestamps';
+import {
+  formatDayOffset,
+  getLocalDate,
+  getLocalTime,
+  toLocalTimestamp,
+} from '../domain/time/timestamps';
 import type { Language } from '../types/profile';
 import type { DateRange, IsoDate, TimeOfDay, TimeZone, UtcTimestamp } from '../types/time';
+import type { EntryTimes } from '../types/timeEntry';
 import { formatNumber } from './formatNumber';
 import { getTranslator } from './translator';
 
@@ -98,9 +104,14 @@ export function createFormatters({ language, today, uses24HourClock, timeZone }:
     formatWeekday: (date: IsoDate) => applyPattern(date, patterns.weekday),
     /** `January 2027`. */
     formatMonth: (date: IsoDate) => applyPattern(date, 'MMMM YYYY'),
-    /** `07:30–12:00`. */
-    formatTimeRange: (start: TimeOfDay, end: TimeOfDay) =>
-      `${formatTime(start)}–${formatTime(end)}`,
+    /** `22:00–02:30 (+1)`, and no text for a duration-only entry. */
+    formatInterval({ start, end }: Pick<EntryTimes, 'start' | 'end'>) {
+      if (end === null) {
+        return '';
+      }
+      const times = [start, end].map(timestamp => formatTime(getLocalTime(timestamp)));
+      return `${times.join('–')}${formatDayOffset(start, end)}`;
+    },
     /** `Today, 16:30`, in the device's time zone. */
     formatTimestamp(timestamp: UtcTimestamp) {
       const local = toLocalTimestamp(Date.parse(timestamp), timeZone);

@@ -18,7 +18,7 @@ interface EntryRowProps extends Pick<
   order: WorkOrder;
   entry: TimeEntry;
   /** The parts of the second line. Empty ones are omitted. */
-  details: readonly (string | false | null)[];
+  details: readonly (string | false)[];
   annotations?: readonly EntryAnnotationProps[];
   isOverlapping: boolean;
   isFlaggedUnsent?: boolean;

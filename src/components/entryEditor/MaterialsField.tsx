@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../constants/limits';
-import { formatQuantity } from '../../documents/hoursText';
 import type { EntryFormValues } from '../../domain/entries/entryForm';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useLocale } from '../../hooks/useLocale';
 import type { Material } from '../../types/timeEntry';
+import { MaterialRow } from '../entries/MaterialRow';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -15,7 +14,6 @@ import { MaterialSheet } from './MaterialSheet';
 
 export function MaterialsField({ control }: { control: Control<EntryFormValues> }) {
   const { t } = useTranslation();
-  const { language } = useLocale();
   const { showError } = useFeedback();
   const { field } = useController({ control, name: 'materials' });
   const materials = field.value;
@@ -47,10 +45,9 @@ export function MaterialsField({ control }: { control: Control<EntryFormValues> 
             onDelete={() => replaceMaterial(index)}
           >
             {actionProps => (
-              <ListRow
+              <MaterialRow
                 {...actionProps}
-                title={material.name}
-                value={formatQuantity(material, language)}
+                material={material}
                 onPress={() => setEditedIndex(index)}
               />
             )}

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { formatDayOffset, formatQuantity } from '../../documents/hoursText';
 import type { ReportRow } from '../../documents/reportRows';
 import { isAdjustment } from '../../domain/entries/entryState';
 import { getOperationName } from '../../domain/orders/operations';
 import { formatMinutes } from '../../domain/time/durationText';
-import { getLocalDate, getLocalTime } from '../../domain/time/timestamps';
+import { getLocalDate } from '../../domain/time/timestamps';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useLocale } from '../../hooks/useLocale';
+import { MaterialRow } from '../entries/MaterialRow';
 import { Banner } from '../ui/Banner';
 import { Screen } from '../ui/layout/Screen';
 import { ListRow } from '../ui/ListRow';
@@ -17,8 +16,7 @@ import { SummaryCard } from '../ui/SummaryCard';
 /** The screen for an invoiced entry or an adjustment. */
 export function ReadOnlyEntry({ order, entry }: ReportRow) {
   const { t } = useTranslation();
-  const { language } = useLocale();
-  const { formatDayHeading, formatTimeRange, formatTimestamp } = useFormatters();
+  const { formatDayHeading, formatInterval, formatTimestamp } = useFormatters();
   const { start, end, invoicedAt, materials } = entry;
 
   const explanations = [
@@ -29,8 +27,7 @@ export function ReadOnlyEntry({ order, entry }: ReportRow) {
   const timesText =
     end === null
       ? t('entryEditor.modes.duration')
-      : `${formatTimeRange(getLocalTime(start), getLocalTime(end))}${formatDayOffset(start, end)}` +
-        ` · ${t('common.breakMinutes', { minutes: entry.breakMin })}`;
+      : `${formatInterval(entry)} · ${t('common.breakMinutes', { minutes: entry.breakMin })}`;
 
   return (
     <Screen title={t('entryEditor.viewTitle')}>
@@ -76,7 +73,7 @@ export function ReadOnlyEntry({ order, entry }: ReportRow) {
       {materials.length > 0 && <SectionHeader title={t('materials.title')} />}
       <RowGroup>
         {materials.map((material, index) => (
-          <ListRow key={index} title={material.name} value={formatQuantity(material, language)} />
+          <MaterialRow key={index} material={material} />
         ))}
       </RowGroup>
     </Screen>

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { formatQuantity } from '../../documents/hoursText';
 import type { HoursTotals } from '../../domain/hours/hoursTotals';
 import type { HoursSelection } from '../../hooks/useHoursSelection';
 import { getTranslator } from '../../i18n/translator';
 import type { Language } from '../../types/profile';
 import type { Material } from '../../types/timeEntry';
-import { ListRow } from '../ui/ListRow';
+import { MaterialRow } from '../entries/MaterialRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import type { HoursSection } from './HoursList';
 import { SubtotalRow } from './SubtotalRow';
@@ -32,7 +31,7 @@ export function listTotalSections(
   }
 
   function renderMaterial(material: Material) {
-    return <ListRow title={material.name} value={formatQuantity(material, language)} />;
+    return <MaterialRow material={material} />;
   }
 
   return [

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { formatMaterials } from '../../documents/hoursText';
 import { getOperationName } from '../../domain/orders/operations';
 import { formatMinutes } from '../../domain/time/durationText';
 import { getLocalDate } from '../../domain/time/timestamps';
 import type { Correction } from '../../domain/transfer/corrections';
-import { useEntryFormatters } from '../../hooks/useEntryFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLocale } from '../../hooks/useLocale';
 import type { WorkOrder } from '../../types/order';
 import type { TimeEntry } from '../../types/timeEntry';
 import { EntryAnnotation } from '../entries/EntryAnnotation';
@@ -45,7 +47,8 @@ export function ImportedEntryRow({
   isOverlapping,
 }: ImportedEntryRowProps) {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatInterval, formatMaterials } = useEntryFormatters();
+  const { formatRelativeDate, formatInterval } = useFormatters();
+  const { language } = useLocale();
   const { start, breakMin, employeeName, note, materials } = entry;
   const details = [
     employeeName !== senderName && employeeName,
@@ -61,9 +64,12 @@ export function ImportedEntryRow({
       value={correction ? undefined : formatMinutes(entry.durationMin)}
     >
       {correction && <CorrectionLines {...correction} />}
-      {note ? <EntryAnnotation icon="text" text={note} /> : null}
+      {note ? <EntryAnnotation icon="note-text-outline" text={note} /> : null}
       {materials.length > 0 && (
-        <EntryAnnotation icon="package-variant-closed" text={formatMaterials(materials)} />
+        <EntryAnnotation
+          icon="package-variant-closed"
+          text={formatMaterials(materials, language)}
+        />
       )}
       {isOverlapping && (
         <EntryAnnotation icon="alert-outline" color="warning" text={t('scan.times.overlaps')} />

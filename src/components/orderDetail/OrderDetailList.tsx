@@ -1,7 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, type SectionListRenderItemInfo, StyleSheet, View } from 'react-native';
-import { formatQuantity } from '../../documents/hoursText';
 import { createOverlapLookup } from '../../domain/entries/overlapLookup';
 import { sumOrderMaterials } from '../../domain/hours/subtotals';
 import {
@@ -9,14 +8,13 @@ import {
   type OperationProgress,
 } from '../../domain/orders/operationProgress';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useLocale } from '../../hooks/useLocale';
 import { selectOrders } from '../../store/selectors';
 import { spacing } from '../../theme/metrics';
 import type { OrderAggregate } from '../../types/order';
 import type { Profile } from '../../types/profile';
 import type { Material, TimeEntry } from '../../types/timeEntry';
+import { MaterialRow } from '../entries/MaterialRow';
 import { SignatureSection } from '../signatures/SignatureSection';
-import { ListRow } from '../ui/ListRow';
 import { GroupedRow } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
 import { EntriesHeader } from './EntriesHeader';
@@ -49,7 +47,6 @@ function getRowKey(row: Row, index: number): string {
 
 export function OrderDetailList({ aggregate, profile, onAddEntry }: OrderDetailListProps) {
   const { t } = useTranslation();
-  const { language } = useLocale();
   const orders = useAppSelector(selectOrders);
   const [areMaterialsExpanded, setAreMaterialsExpanded] = useState(false);
   const operations = useMemo(() => listOperationProgress(aggregate), [aggregate]);
@@ -97,7 +94,7 @@ export function OrderDetailList({ aggregate, profile, onAddEntry }: OrderDetailL
       return <OperationProgressRow order={order} {...row} />;
     }
     if ('quantity' in row) {
-      return <ListRow title={row.name} value={formatQuantity(row, language)} />;
+      return <MaterialRow material={row} />;
     }
     return (
       <OrderEntryRow

@@ -1,11 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatMaterials } from '../../documents/hoursText';
 import { isReadOnlyEntry, isUnsentEntry } from '../../domain/entries/entryState';
 import { getOperationName } from '../../domain/orders/operations';
 import { requiresSending } from '../../domain/orders/orderActions';
 import { getLocalDate } from '../../domain/time/timestamps';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
-import { useEntryFormatters } from '../../hooks/useEntryFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLocale } from '../../hooks/useLocale';
 import type { WorkOrder } from '../../types/order';
 import type { Profile } from '../../types/profile';
 import type { TimeEntry } from '../../types/timeEntry';
@@ -27,8 +29,8 @@ export const OrderEntryRow = memo(function OrderEntryRowContent({
   isOverlapping,
 }: OrderEntryRowProps) {
   const { t } = useTranslation();
-  const { formatInterval, formatMaterials, formatRelativeDate, formatTimestamp } =
-    useEntryFormatters();
+  const { formatInterval, formatRelativeDate, formatTimestamp } = useFormatters();
+  const { language } = useLocale();
   const deleteEntry = useDeleteEntry();
   const { employeeName, breakMin, sentAt } = entry;
   const details = [
@@ -39,7 +41,7 @@ export const OrderEntryRow = memo(function OrderEntryRowContent({
   ];
   const annotations: EntryAnnotationProps[] = [
     { icon: 'note-text-outline', text: entry.note },
-    { icon: 'package-variant-closed', text: formatMaterials(entry.materials) },
+    { icon: 'package-variant-closed', text: formatMaterials(entry.materials, language) },
     {
       icon: 'check',
       text: sentAt ? t('orderDetail.entries.sent', { time: formatTimestamp(sentAt) }) : '',

@@ -4,8 +4,6 @@ import type { SignatureCoverage } from '../../domain/signatures/signatureCoverag
 import { getLocalDate, getLocalTime } from '../../domain/time/timestamps';
 import type { Formatters } from '../../i18n/formatters';
 import type { Signature } from '../../types/signature';
-import type { TimeEntry } from '../../types/timeEntry';
-import { formatDayOffset } from '../hoursText';
 import type { PdfContext } from './pdfContext';
 
 // The PDF and its preview share these texts.
@@ -16,15 +14,6 @@ type TextContext = Pick<PdfContext, 't' | 'formatters'>;
 export function formatSignedAt({ signedAt }: Signature, formatters: Formatters): string {
   const date = formatters.formatFullDate(getLocalDate(signedAt));
   return `${date}, ${formatters.formatTime(getLocalTime(signedAt))}`;
-}
-
-/** Returns `22:00–02:30 (+1)`, and no text for a duration-only entry. */
-export function formatInterval({ start, end }: TimeEntry, formatters: Formatters): string {
-  if (end === null) {
-    return '';
-  }
-  const range = formatters.formatTimeRange(getLocalTime(start), getLocalTime(end));
-  return `${range}${formatDayOffset(start, end)}`;
 }
 
 export function formatPartTitle(part: JobSheetPart, index: number, { t }: TextContext): string {

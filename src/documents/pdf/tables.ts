@@ -7,7 +7,6 @@ import { formatQuantity } from '../hoursText';
 import type { OrderEntries } from '../../domain/hours/filterEntries';
 import { html, type Html } from './html';
 import type { PdfContext } from './pdfContext';
-import { formatInterval } from './sheetText';
 
 function renderEntryDetail(text: string): Html {
   return html`<tr class="detail">
@@ -29,7 +28,7 @@ export function renderEntryTable(
         <td>${dateText}</td>
         <td><strong>${getOperationName(order, entry.operationId)}</strong></td>
         <td>${entry.employeeName}</td>
-        <td>${formatInterval(entry, formatters)}</td>
+        <td>${formatters.formatInterval(entry)}</td>
         <td class="number">${breakMin > 0 && t('common.minutes', { minutes: breakMin })}</td>
         <td class="number"><strong>${formatters.formatHours(entry.durationMin)}</strong></td>
       </tr>

@@ -1,5 +1,5 @@
 import type { IsoDate, LocalTimestamp, TimeOfDay, TimeZone, UtcTimestamp } from '../../types/time';
-import { MS_PER_DAY, MS_PER_MINUTE } from './calendar';
+import { countDaysBetween, MS_PER_DAY, MS_PER_MINUTE } from './calendar';
 
 export function getLocalDate(timestamp: LocalTimestamp): IsoDate {
   return timestamp.slice(0, 10);
@@ -7,6 +7,12 @@ export function getLocalDate(timestamp: LocalTimestamp): IsoDate {
 
 export function getLocalTime(timestamp: LocalTimestamp): TimeOfDay {
   return timestamp.slice(11, 16);
+}
+
+/** Returns ` (+1)` for an end on the day after the start, and no text for the same day. */
+export function formatDayOffset(start: LocalTimestamp, end: LocalTimestamp): string {
+  const dayCount = countDaysBetween(getLocalDate(start), getLocalDate(end));
+  return dayCount > 0 ? ` (+${dayCount})` : '';
 }
 
 export function getOffsetMinutes(timestamp: LocalTimestamp): number {

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { formatInterval } from '../../../documents/pdf/sheetText';
 import { isAdjustment } from '../../../domain/entries/entryState';
 import { getOperationName } from '../../../domain/orders/operations';
 import { formatMinutes } from '../../../domain/time/durationText';
@@ -16,7 +15,7 @@ export function JobSheetEntryRow({ order, entry }: { order: WorkOrder; entry: Ti
   const details = [
     formatters.formatDate(getLocalDate(entry.start)),
     entry.employeeName,
-    formatInterval(entry, formatters),
+    formatters.formatInterval(entry),
     entry.breakMin > 0 && t('common.breakMinutes', { minutes: entry.breakMin }),
     isAdjustment(entry) && t('documents.adjustment'),
   ];

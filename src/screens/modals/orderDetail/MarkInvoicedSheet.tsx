@@ -7,7 +7,7 @@ import { SlideToConfirm } from '../../../components/ui/SlideToConfirm';
 import { findOverlappingEntryIds } from '../../../domain/entries/overlap';
 import { getLocalDate } from '../../../domain/time/timestamps';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { useEntryFormatters } from '../../../hooks/useEntryFormatters';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { selectOrders } from '../../../store/selectors';
 import type { OrderAggregate } from '../../../types/order';
 import type { TimeEntry } from '../../../types/timeEntry';
@@ -22,7 +22,7 @@ interface MarkInvoicedSheetProps {
 
 export function MarkInvoicedSheet({ aggregate, onConfirm, onClose }: MarkInvoicedSheetProps) {
   const { t } = useTranslation();
-  const { formatDate, formatHours, formatInterval } = useEntryFormatters();
+  const { formatDate, formatHours, formatInterval } = useFormatters();
   const orders = useAppSelector(selectOrders);
   const { order, entries, summary } = aggregate;
   const uninvoicedEntries = useMemo(
