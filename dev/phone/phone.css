@@ -1,7 +1,6 @@
 :root {
   --inset-top: 50px;
   --inset-bottom: 24px;
-  --text-size: 100%;
 }
 
 html,
@@ -15,7 +14,7 @@ body,
 #root {
   display: flex;
   flex-direction: column;
-  text-size-adjust: var(--text-size);
+  text-size-adjust: 100%;
 }
 
 * {
@@ -29,11 +28,6 @@ body,
 input,
 textarea {
   outline: none;
-}
-
-/* Icons do not follow the phone's text size. */
-[style*='MaterialDesignIcons'] {
-  text-size-adjust: 100%;
 }
 
 /* A desktop browser has no insets. react-native-safe-area-context measures them on this element. */
