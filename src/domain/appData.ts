@@ -1,5 +1,6 @@
 import type { AppData, DataChange } from '../types/appData';
 import type { OrderAggregate } from '../types/order';
+import { insertSorted } from '../utils/collections';
 import { compareOrders } from './orders/orderSorting';
 
 export const EMPTY_APP_DATA: AppData = {
@@ -10,9 +11,9 @@ export const EMPTY_APP_DATA: AppData = {
   damagedRecords: [],
 };
 
-function findInsertionIndex(orders: readonly OrderAggregate[], inserted: OrderAggregate): number {
-  const index = orders.findIndex(aggregate => compareOrders(aggregate, inserted) > 0);
-  return index === -1 ? orders.length : index;
+function removeOrder(orders: readonly OrderAggregate[], orderId: string) {
+  const index = orders.findIndex(({ order }) => order.id === orderId);
+  return index === -1 ? orders : orders.slice(0, index).concat(orders.slice(index + 1));
 }
 
 /** Keeps the list sorted by inserting, because sorting thousands of orders would delay each save. */
@@ -20,13 +21,11 @@ function applyOrderChanges(
   orders: readonly OrderAggregate[],
   { savedOrders = [], deletedOrderIds = [] }: DataChange,
 ): readonly OrderAggregate[] {
-  const changedIds = new Set([...deletedOrderIds, ...savedOrders.map(({ order }) => order.id)]);
-  if (changedIds.size === 0) {
-    return orders;
-  }
-  const nextOrders = orders.filter(({ order }) => !changedIds.has(order.id));
-  savedOrders.forEach(saved => nextOrders.splice(findInsertionIndex(nextOrders, saved), 0, saved));
-  return nextOrders;
+  return savedOrders.reduce(
+    (remaining, saved) =>
+      insertSorted(removeOrder(remaining, saved.order.id), saved, compareOrders),
+    deletedOrderIds.reduce(removeOrder, orders),
+  );
 }
 
 export function applyDataChange(data: AppData, change: DataChange): AppData {

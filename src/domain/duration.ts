@@ -34,10 +34,11 @@ export function findDurationError(input: DurationInput): AppError | null {
   if (!input.end && !hasManualMinutes) {
     return { code: 'endOrDurationRequired', field: 'end' };
   }
-  if (input.end && calculateSpanMinutes(input) <= 0) {
+  const spanMinutes = calculateSpanMinutes(input);
+  if (input.end && spanMinutes <= 0) {
     return { code: 'endNotAfterStart', field: 'end' };
   }
-  if (input.end && calculateWorkedMinutes(input) <= 0) {
+  if (input.end && spanMinutes <= input.breakMin) {
     return { code: 'breakTooLong', field: 'breakMin' };
   }
   if (calculateDurationMinutes(input) > LIMITS.maxEntryMinutes) {

@@ -3,7 +3,7 @@ import { findOrder } from '../domain/orders/orderAggregate';
 import type { AppData, DataChange } from '../types/appData';
 import type { OrderRecords } from '../types/order';
 import type { AppError } from '../types/result';
-import { groupBy } from '../utils/collections';
+import { groupSortedBy } from '../utils/collections';
 import { exceedsByteCount } from '../utils/text';
 import {
   getEntriesKey,
@@ -25,7 +25,7 @@ export type StoredRecord = readonly [key: string, value: unknown];
 export type EncodedRecord = readonly [key: string, text: string];
 
 export function listOrderRecords({ order, entries, signatures }: OrderRecords): StoredRecord[] {
-  const entriesByMonth = groupBy(entries, entry => entry.start.slice(0, 7));
+  const entriesByMonth = groupSortedBy(entries, entry => entry.start.slice(0, 7));
   return [
     [getOrderKey(order.id), order],
     ...Array.from(entriesByMonth, ([month, monthEntries]): StoredRecord => {

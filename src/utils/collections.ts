@@ -33,3 +33,50 @@ export function compareStrings(left: string, right: string): number {
   }
   return left < right ? -1 : 1;
 }
+
+/** Returns the first index at which `isReached` holds, or the length. It must hold from there on. */
+export function findBoundaryIndex<Item>(
+  items: readonly Item[],
+  isReached: (item: Item) => boolean,
+): number {
+  let lowIndex = 0;
+  let highIndex = items.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (isReached(items[middleIndex] as Item)) {
+      highIndex = middleIndex;
+    } else {
+      lowIndex = middleIndex + 1;
+    }
+  }
+  return lowIndex;
+}
+
+/** `items` must be sorted by `compare`. */
+export function insertSorted<Item>(
+  items: readonly Item[],
+  inserted: Item,
+  compare: (left: Item, right: Item) => number,
+): Item[] {
+  const index = findBoundaryIndex(items, item => compare(item, inserted) > 0);
+  return items.slice(0, index).concat([inserted], items.slice(index));
+}
+
+/** Like `groupBy`, for `items` that are sorted by their key. It reads only a few keys per group. */
+export function groupSortedBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  let startIndex = 0;
+  while (startIndex < items.length) {
+    const key = getKey(items[startIndex] as Item);
+    const endIndex = findBoundaryIndex(items, item => getKey(item) > key);
+    if (endIndex <= startIndex || groups.has(key)) {
+      throw new Error(`items is not sorted by key at index ${startIndex}`);
+    }
+    groups.set(key, items.slice(startIndex, endIndex));
+    startIndex = endIndex;
+  }
+  return groups;
+}

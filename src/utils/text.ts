@@ -2,17 +2,24 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+const SINGLE_LINE_CONTROL_PATTERN = /[\p{Cc}\u2028\u2029]+/gu;
+const MULTILINE_CONTROL_PATTERN = /[^\P{Cc}\n\t]/gu;
+const LINE_BREAK_PATTERN = /\r\n?|[\u2028\u2029]/g;
+
+/** On Hermes, `test` is several times as fast as a `replace` that finds nothing. */
+function replaceRareMatches(text: string, pattern: RegExp, replacement: string): string {
+  return pattern.test(text) ? text.replace(pattern, replacement) : text;
+}
+
 /** Trims `text`, and replaces each run of control characters and line breaks with a space. */
 export function cleanSingleLine(text: string): string {
-  return text.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim();
+  return replaceRareMatches(text, SINGLE_LINE_CONTROL_PATTERN, ' ').trim();
 }
 
 /** Trims `text`, converts its line breaks to LF, and removes other control characters except tabs. */
 export function cleanMultiline(text: string): string {
-  return text
-    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
-    .replace(/[^\P{Cc}\n\t]/gu, '')
-    .trim();
+  const lines = replaceRareMatches(text, LINE_BREAK_PATTERN, '\n');
+  return replaceRareMatches(lines, MULTILINE_CONTROL_PATTERN, '').trim();
 }
 
 /** Returns the key under which two spellings of a name are equal. */
@@ -25,7 +32,7 @@ export function removeDiacritics(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/ß/g, 'ss');
+    .replaceAll('ß', 'ss');
 }
 
 /** Returns the form in which a search ignores case and accents. */

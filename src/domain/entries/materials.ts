@@ -61,15 +61,28 @@ export const materialListSchema = v.pipe(
   v.maxLength(LIMITS.maxMaterialCount, 'tooManyMaterials'),
 );
 
-/** Sums by name and unit, ignoring case. Keeps the first spelling, and omits sums of zero. */
-export function sumMaterials(materials: readonly Material[]): Material[] {
+function sumByKey(materials: readonly Material[], getKey: (material: Material) => string) {
   const sums = new Map<string, Material>();
   materials.forEach(material => {
-    const key = `${normalizeName(material.name)}\n${normalizeName(material.unit)}`;
-    const sum = sums.get(key) ?? { ...material, quantity: 0 };
-    sums.set(key, { ...sum, quantity: roundQuantity(sum.quantity + material.quantity) });
+    const key = getKey(material);
+    const sum = sums.get(key);
+    if (sum) {
+      sum.quantity = roundQuantity(sum.quantity + material.quantity);
+    } else {
+      sums.set(key, { ...material });
+    }
   });
-  return [...sums.values()].filter(({ quantity }) => quantity !== 0);
+  return [...sums.values()];
+}
+
+/** Sums by name and unit, ignoring case. Keeps the first spelling, and omits sums of zero. */
+export function sumMaterials(materials: readonly Material[]): Material[] {
+  // Equal spellings are summed first, so that each is normalised once.
+  const spellings = sumByKey(materials, ({ name, unit }) => `${name}\n${unit}`);
+  return sumByKey(
+    spellings,
+    ({ name, unit }) => `${normalizeName(name)}\n${normalizeName(unit)}`,
+  ).filter(({ quantity }) => quantity !== 0);
 }
 
 export function subtractMaterials(

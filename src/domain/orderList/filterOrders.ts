@@ -1,5 +1,6 @@
 import type { OrderAggregate, OrderStatus, WorkOrder } from '../../types/order';
 import { normalizeSearchText } from '../../utils/text';
+import { listOrdersWithStatus, listUnarchivedOrders } from '../orders/orderSorting';
 
 /** `all` leaves out archived orders. */
 export type StatusFilter = OrderStatus | 'all';
@@ -8,16 +9,14 @@ export type StatusCounts = Record<StatusFilter, number>;
 
 const searchTextByOrder = new WeakMap<WorkOrder, string>();
 
-function getSearchText(order: WorkOrder): string {
-  let searchText = searchTextByOrder.get(order);
-  if (searchText === undefined) {
-    const { number, title, customerName, siteAddress, assigneeName } = order;
-    searchText = normalizeSearchText(
-      `${number} ${title} ${customerName} ${siteAddress} ${assigneeName}`,
-    );
-    searchTextByOrder.set(order, searchText);
-  }
-  return searchText;
+/** Normalises the texts as the lines of one, because on Hermes each call has a high fixed cost. */
+function cacheSearchTexts(orders: readonly OrderAggregate[]): void {
+  const uncached = orders.map(({ order }) => order).filter(order => !searchTextByOrder.has(order));
+  const lines = uncached.map(({ number, title, customerName, siteAddress, assigneeName }) =>
+    [number, title, customerName, siteAddress, assigneeName].join(' '),
+  );
+  const searchTexts = normalizeSearchText(lines.join('\n')).split('\n');
+  uncached.forEach((order, index) => searchTextByOrder.set(order, searchTexts[index] ?? ''));
 }
 
 /** Returns the orders that contain every word of `query`, ignoring case and accents. */
@@ -26,30 +25,29 @@ export function searchOrders(
   query: string,
 ): readonly OrderAggregate[] {
   const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  if (words.length > 0) {
+    cacheSearchTexts(orders);
+  }
   return words.reduce(
-    (matches, word) => matches.filter(({ order }) => getSearchText(order).includes(word)),
+    (matches, word) => matches.filter(({ order }) => searchTextByOrder.get(order)?.includes(word)),
     orders,
   );
 }
 
 export function filterOrdersByStatus(orders: readonly OrderAggregate[], filter: StatusFilter) {
-  return orders.filter(({ order: { status } }) =>
-    filter === 'all' ? status !== 'archived' : status === filter,
-  );
+  return filter === 'all' ? listUnarchivedOrders(orders) : listOrdersWithStatus(orders, filter);
 }
 
 export function countOrdersByStatus(orders: readonly OrderAggregate[]): StatusCounts {
-  const counts = {
-    draft: 0,
-    handed_out: 0,
-    received: 0,
-    in_progress: 0,
-    done: 0,
-    invoiced: 0,
-    archived: 0,
+  const countOrders = (filter: StatusFilter) => filterOrdersByStatus(orders, filter).length;
+  return {
+    all: countOrders('all'),
+    draft: countOrders('draft'),
+    handed_out: countOrders('handed_out'),
+    received: countOrders('received'),
+    in_progress: countOrders('in_progress'),
+    done: countOrders('done'),
+    invoiced: countOrders('invoiced'),
+    archived: countOrders('archived'),
   };
-  orders.forEach(({ order }) => {
-    counts[order.status] += 1;
-  });
-  return { all: orders.length - counts.archived, ...counts };
 }

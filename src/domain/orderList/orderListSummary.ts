@@ -1,12 +1,14 @@
 import type { OrderAggregate, WorkOrder } from '../../types/order';
 import type { IsoDate } from '../../types/time';
 import type { TimeEntry } from '../../types/timeEntry';
+import { findBoundaryIndex } from '../../utils/collections';
 import { isOwnEntry, sumDurationMinutes } from '../entries/entryState';
+import { listOrdersWithStatus } from '../orders/orderSorting';
 import { getWeekRange } from '../time/calendar';
 import { getLocalDate } from '../time/timestamps';
 
 export function summarizeReadyToInvoice(orders: readonly OrderAggregate[]) {
-  const doneOrders = orders.filter(({ order }) => order.status === 'done');
+  const doneOrders = listOrdersWithStatus(orders, 'done');
   return {
     orderCount: doneOrders.length,
     minutes: doneOrders.reduce((sum, { summary }) => sum + summary.uninvoicedMinutes, 0),
@@ -28,7 +30,9 @@ export function sumOwnMinutes(orders: readonly OrderAggregate[], today: IsoDate)
   const { firstDate, lastDate } = getWeekRange(today);
   const weekEntries = orders
     .filter(({ summary }) => summary.lastEntryDate !== null && summary.lastEntryDate >= firstDate)
-    .flatMap(({ entries }) => entries.filter(entry => entry.start >= firstDate))
+    .flatMap(({ entries }) =>
+      entries.slice(findBoundaryIndex(entries, entry => entry.start >= firstDate)),
+    )
     .filter(entry => isOwnEntry(entry) && getLocalDate(entry.start) <= lastDate);
   return {
     todayMinutes: sumDurationMinutes(weekEntries.filter(({ start }) => start.startsWith(today))),
@@ -41,16 +45,24 @@ export interface LastWork {
   entry: TimeEntry;
 }
 
+function findLastOwnEntry(entries: readonly TimeEntry[], employeeName: string) {
+  for (let index = entries.length - 1; index >= 0; index -= 1) {
+    const entry = entries[index];
+    if (entry?.employeeName === employeeName && isOwnEntry(entry)) {
+      return entry;
+    }
+  }
+  return undefined;
+}
+
 /** Returns the user's latest entry on an order in progress, whose operation Continue starts. */
 export function findLastWork(
   orders: readonly OrderAggregate[],
   displayName: string,
 ): LastWork | undefined {
-  const isUsersEntry = (entry: TimeEntry) =>
-    isOwnEntry(entry) && entry.employeeName === displayName;
   let lastWork: LastWork | undefined;
-  orders.forEach(({ order, entries }) => {
-    const entry = order.status === 'in_progress' && entries.filter(isUsersEntry).pop();
+  listOrdersWithStatus(orders, 'in_progress').forEach(({ order, entries }) => {
+    const entry = findLastOwnEntry(entries, displayName);
     if (entry && entry.start > (lastWork?.entry.start ?? '')) {
       lastWork = { order, entry };
     }

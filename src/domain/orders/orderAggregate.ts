@@ -3,7 +3,7 @@ import type { OrderAggregate, OrderRecords, OrderSummary, WorkOrder } from '../.
 import type { Result } from '../../types/result';
 import type { Signature } from '../../types/signature';
 import type { TimeEntry } from '../../types/timeEntry';
-import { compareStrings } from '../../utils/collections';
+import { compareStrings, insertSorted } from '../../utils/collections';
 import { fail, succeed } from '../../utils/result';
 import { isUnsentEntry } from '../entries/entryState';
 import { getLocalDate } from '../time/timestamps';
@@ -65,10 +65,8 @@ export function compareSignatures(left: Signature, right: Signature): number {
 
 /** Returns `entries` with `entry` added, or replacing the entry with its id, in sort order. */
 export function upsertEntry(entries: readonly TimeEntry[], entry: TimeEntry): TimeEntry[] {
-  const nextEntries = entries.filter(({ id }) => id !== entry.id);
-  const index = nextEntries.findIndex(other => compareEntries(other, entry) > 0);
-  nextEntries.splice(index === -1 ? nextEntries.length : index, 0, entry);
-  return nextEntries;
+  const otherEntries = entries.filter(({ id }) => id !== entry.id);
+  return insertSorted(otherEntries, entry, compareEntries);
 }
 
 export function findOrder(

@@ -1,5 +1,5 @@
 import type { OrderAggregate, OrderStatus } from '../../types/order';
-import { compareStrings } from '../../utils/collections';
+import { compareStrings, findBoundaryIndex } from '../../utils/collections';
 
 const OPEN_RANK = 0;
 const NO_DUE_DATE = '9999-12-31';
@@ -37,4 +37,20 @@ export function compareOrders(
     compareStrings(right.number, left.number) ||
     compareStrings(left.id, right.id)
   );
+}
+
+function findRankIndex(orders: readonly OrderAggregate[], rank: number): number {
+  return findBoundaryIndex(orders, ({ order }) => STATUS_RANKS[order.status] >= rank);
+}
+
+/** `orders` must be sorted by `compareOrders`, so that the years of finished ones are not read. */
+export function listOrdersWithStatus(orders: readonly OrderAggregate[], status: OrderStatus) {
+  const rank = STATUS_RANKS[status];
+  const ranked = orders.slice(findRankIndex(orders, rank), findRankIndex(orders, rank + 1));
+  return rank === OPEN_RANK ? ranked.filter(({ order }) => order.status === status) : ranked;
+}
+
+/** `orders` must be sorted by `compareOrders`. */
+export function listUnarchivedOrders(orders: readonly OrderAggregate[]) {
+  return orders.slice(0, findRankIndex(orders, STATUS_RANKS.archived));
 }

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { AppData, DataChange } from '../../types/appData';
 import type { OrderAggregate } from '../../types/order';
 import type { AppError, Result } from '../../types/result';
@@ -31,6 +32,9 @@ export interface ImportReport {
 /** Returns the reason why storage cannot hold `change`, or `null`. */
 export type FindStorageError = (data: AppData, change: DataChange) => AppError | null;
 
+/** The check reads every stored id, and an import repeats it on the data of its preview. */
+const findCachedForeignIdError = weakMapMemoize(findForeignIdError);
+
 function importSource(
   context: PlanContext,
   { payload }: ImportSource,
@@ -39,7 +43,7 @@ function importSource(
   if (!payload.ok) {
     return payload;
   }
-  const idError = findForeignIdError(context.data.orders, payload.value);
+  const idError = findCachedForeignIdError(context.data.orders, payload.value);
   if (idError) {
     return { ok: false, error: idError };
   }

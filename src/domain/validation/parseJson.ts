@@ -1,9 +1,9 @@
-const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/;
+const BYTE_ORDER_MARK = '\uFEFF';
 
 /** Returns `undefined`, which JSON cannot represent, when `text` is not JSON. */
 export function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text.replace(BYTE_ORDER_MARK_PATTERN, ''));
+    return JSON.parse(text.startsWith(BYTE_ORDER_MARK) ? text.slice(1) : text);
   } catch {
     return undefined;
   }
