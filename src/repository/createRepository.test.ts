@@ -69,6 +69,7 @@ describe('when a write fails', () => {
 
 describe.each([
   { metadata: '{"schemaVersion":2}', expectedStatus: 'storageFromNewerVersion' },
+  { metadata: '{"schemaVersion":1,"activePrefix":8}', expectedStatus: 'storageUnreadable' },
   { metadata: '{"schemaVer', expectedStatus: 'storageUnreadable' },
 ])('when the metadata is $metadata', ({ metadata, expectedStatus }) => {
   async function restartWithMetadata() {

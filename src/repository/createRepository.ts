@@ -13,7 +13,7 @@ import {
   MAX_RECORDS_PER_WRITE,
   type EncodedRecord,
 } from './encodeRecords';
-import { decodeActivePrefix, encodeMetadata, METADATA_KEY } from './metadata';
+import { decodeActivePrefix, encodeMetadata, INITIAL_PREFIX, METADATA_KEY } from './metadata';
 import {
   readRecords,
   removeInactiveKeys,
@@ -21,7 +21,7 @@ import {
   toStorageKey,
   toStorageValues,
 } from './prefixedStore';
-import { getDamagedKey, TOMBSTONE } from './recordKeys';
+import { getDamagedKey, isTombstone } from './recordKeys';
 import type { ProgressHandler, Repository } from './Repository';
 
 type RepositoryServices = Pick<Services, 'keyValueStore' | 'createId' | 'logger'>;
@@ -36,10 +36,6 @@ export function createRepository(services: RepositoryServices): Repository {
       throw new Error('activePrefix is null; a write requires a successful load');
     }
     return activePrefix;
-  }
-
-  function encodeDamagedRecord(key: string, text: string): EncodedRecord {
-    return [getDamagedKey(createId(), key), text];
   }
 
   /** A failure is harmless: the keys are never read, and the next start removes them. */
@@ -62,13 +58,14 @@ export function createRepository(services: RepositoryServices): Repository {
       return prefix;
     }
     const records = await readRecords(store, prefix.value);
-    const decoded = decodeRecords(records.filter(([, text]) => text !== TOMBSTONE));
+    // `replaceAll` always writes a record, so the metadata is damaged and no key may be removed.
+    if (records.length === 0 && prefix.value !== INITIAL_PREFIX) {
+      throw new Error(`activePrefix ${prefix.value} has no records`);
+    }
+    const decoded = decodeRecords(records.filter(record => !isTombstone(record)));
     activePrefix = prefix.value;
     damagedTextsByKey = decoded.damagedTextsByKey;
-    await removeObsoleteKeys(
-      activePrefix,
-      records.filter(([, text]) => text === TOMBSTONE),
-    );
+    await removeObsoleteKeys(activePrefix, records.filter(isTombstone));
     return succeed(decoded.data);
   }
 
@@ -79,9 +76,9 @@ export function createRepository(services: RepositoryServices): Repository {
     if (error) {
       return { ok: false, error };
     }
-    const movedRecords = records.flatMap(([key]) => {
+    const movedRecords = records.flatMap(([key]): EncodedRecord[] => {
       const damagedText = damagedTextsByKey.get(key);
-      return damagedText === undefined ? [] : [encodeDamagedRecord(key, damagedText)];
+      return damagedText === undefined ? [] : [[getDamagedKey(createId(), key), damagedText]];
     });
     if (records.length > 0) {
       const values = toStorageValues(prefix, [...records, ...movedRecords]);
@@ -106,8 +103,10 @@ export function createRepository(services: RepositoryServices): Repository {
       await store.setMany(toStorageValues(nextPrefix, encodedBatch));
       onProgress?.((index + 1) / batches.length);
     }
-    for (const { key, text } of data.damagedRecords) {
-      await store.setMany(toStorageValues(nextPrefix, [encodeDamagedRecord(key, text)]));
+    for (const [index, { key, text }] of data.damagedRecords.entries()) {
+      // A padded index keeps the records' order, because `load` sorts by key.
+      const damagedKey = getDamagedKey(String(index).padStart(9, '0'), key);
+      await store.setMany(toStorageValues(nextPrefix, [[damagedKey, text]]));
     }
     await store.setMany({ [METADATA_KEY]: encodeMetadata(nextPrefix) });
     activePrefix = nextPrefix;

@@ -4,9 +4,9 @@ import type { Result } from '../types/result';
 import { fail, succeed } from '../utils/result';
 
 export const METADATA_KEY = 'metadata';
+export const INITIAL_PREFIX = 0;
 
 const SCHEMA_VERSION = 1;
-const INITIAL_PREFIX = 0;
 
 const versionSchema = v.object({ schemaVersion: v.number() });
 

@@ -5,7 +5,7 @@ export const TIMER_KEY = 'timer';
 export const REMINDERS_KEY = 'reminders';
 
 /** A write cannot remove keys in the same transaction, so it stores this; `load` removes them. */
-export const TOMBSTONE = 'null';
+const TOMBSTONE = 'null';
 
 export function getOrderKey(orderId: string): string {
   return `order/${orderId}`;
@@ -23,4 +23,8 @@ export function getSignatureKey(orderId: string, signatureId: string): string {
 /** Where the text of a damaged record moves before its own key is written again. */
 export function getDamagedKey(uniqueId: string, recordKey: string): string {
   return `damaged/${uniqueId}/${recordKey}`;
+}
+
+export function isTombstone([key, text]: readonly [string, string]): boolean {
+  return text === TOMBSTONE && !key.startsWith('damaged/');
 }

@@ -1,5 +1,6 @@
 import { findOrder } from '../domain/orders/orderAggregate';
 import { requireProfile } from '../domain/plan';
+import { countUnacknowledgedDamage } from '../domain/profile/damageNotice';
 import type { RootState } from './storeTypes';
 
 export const selectStartupStatus = (state: RootState) => state.startup.status;
@@ -18,4 +19,5 @@ export const selectTimer = (state: RootState) => state.data.timer;
 
 export const selectReminders = (state: RootState) => state.data.reminders;
 
-export const selectDamagedRecords = (state: RootState) => state.data.damagedRecords;
+export const selectUnacknowledgedDamageCount = ({ data }: RootState) =>
+  countUnacknowledgedDamage(data);

@@ -27,6 +27,8 @@ export interface Profile {
   language: Language | null;
   createdAt: UtcTimestamp;
   lastExportAt: UtcTimestamp | null;
+  /** The number of damaged records when the user last dismissed the notice about them. */
+  acknowledgedDamageCount: number;
 }
 
 export type ProfileErrorCode =

@@ -1,6 +1,7 @@
 import { exportAllData } from '../../src/store/dataExport/exportAllData';
 import {
   readExportFile,
+  recoverExportFile,
   restoreExport,
   type RestoreOptions,
 } from '../../src/store/dataExport/restoreThunks';
@@ -18,4 +19,11 @@ export async function tryRestoreText(phone: TestPhone, text: string, options?: R
   const file = phone.services.fileStore.copyFile({ name: 'export.json', text });
   const read = await phone.dispatch(readExportFile(file));
   return read.ok ? phone.dispatch(restoreExport(read.value, options)) : read;
+}
+
+/** Restores the intact records of `text`. Returns the refusal of either step. */
+export async function tryRecoverText(phone: TestPhone, text: string) {
+  const file = phone.services.fileStore.copyFile({ name: 'export.json', text });
+  const read = await phone.dispatch(recoverExportFile(file));
+  return read.ok ? phone.dispatch(restoreExport(read.value)) : read;
 }

@@ -1,11 +1,11 @@
+import { startTimer } from '../../src/store/timer/timerThunks';
+import type { BrowserPhone } from '../browser/harness/openPhone';
+import { pressButtons } from '../browser/harness/pressButtons';
 import { exportText } from '../factories/exportFiles';
 import { startOfficePhone } from '../factories/testPhone';
-import { startTimer } from '../../src/store/timer/timerThunks';
 import { defineScenario } from './harness/defineScenario';
 
-type Phone = Parameters<Parameters<typeof defineScenario>[2]>[0];
-
-async function openSettings({ page, t }: Phone, rowTitle?: string) {
+async function openSettings({ page, t }: BrowserPhone, rowTitle?: string) {
   await page.getByRole('button', { name: t('common.tabs.settings') }).click();
   if (rowTitle) {
     await page.getByRole('button', { name: rowTitle }).click();
@@ -25,7 +25,7 @@ async function createDataWithTimer() {
   return phone.getData();
 }
 
-async function queueExportFile({ evaluate }: Phone, editText = (text: string) => text) {
+async function queueExportFile({ evaluate }: BrowserPhone, editText = (text: string) => text) {
   const { phone } = await startPhoneWithEntry();
   const file = { name: 'export.json', text: editText(await exportText(phone)) };
   await evaluate(({ services }, queuedFile) => services.filePicker.queueFiles(queuedFile), file);
@@ -86,6 +86,12 @@ defineScenario('restore-with-timer', { data: createDataWithTimer }, async phone 
 defineScenario('restore-refused', { data: 'office' }, async phone => {
   await queueExportFile(phone, text => text.replace('"durationMin":240', '"durationMin":241'));
   await openSettings(phone, phone.t('dataExport.restore.title'));
+});
+
+defineScenario('restore-intact-records', { data: 'fresh' }, async phone => {
+  const { t } = phone;
+  await queueExportFile(phone, text => text.replace('"durationMin":240', '"durationMin":241'));
+  await pressButtons(phone, t('dataExport.restore.title'), t('dataExport.restore.refusal.recover'));
 });
 
 defineScenario('delete-all', { data: 'office' }, phone =>

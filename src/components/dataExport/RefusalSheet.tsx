@@ -6,12 +6,14 @@ import { ConfirmSheet } from '../ui/sheets/ConfirmSheet';
 
 interface RefusalSheetProps {
   error: AppError;
+  /** Offered when `error` names a value in the file. */
+  onRecover(): void;
   onRetry(): unknown;
   onClose(): void;
 }
 
 /** Says why a chosen file cannot be restored. */
-export function RefusalSheet({ error, onRetry, onClose }: RefusalSheetProps) {
+export function RefusalSheet({ error, onRecover, onRetry, onClose }: RefusalSheetProps) {
   const { t } = useTranslation();
   return (
     <ConfirmSheet
@@ -27,6 +29,13 @@ export function RefusalSheet({ error, onRetry, onClose }: RefusalSheetProps) {
         title={error.record && t('dataExport.restore.refusal.damagedValue')}
         message={describeError(t, error)}
       />
+      {error.record && (
+        <Banner
+          icon="database-check-outline"
+          message={t('dataExport.restore.refusal.recoveryMessage')}
+          action={{ label: t('dataExport.restore.refusal.recover'), onPress: onRecover }}
+        />
+      )}
     </ConfirmSheet>
   );
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isTimerDiscarded } from '../../domain/dataExport/restoreData';
 import { summarizeData } from '../../domain/dataExport/summarizeData';
+import { countUnacknowledgedDamage } from '../../domain/profile/damageNotice';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectDataSummary, selectHasData } from '../../store/dataExport/dataExportSelectors';
@@ -28,6 +29,7 @@ export function RestoreSheet({ dataExport, onConfirm, onClose }: RestoreSheetPro
   const exported = useMemo(() => summarizeData(dataExport.orders), [dataExport]);
   const discardsTimer = isTimerDiscarded(timer, dataExport);
   const { exportedAt, profile, reminders } = dataExport;
+  const damageCount = countUnacknowledgedDamage(dataExport);
 
   function toCountFigure(name: 'orders' | 'entries' | 'reminders', count: number) {
     return { label: t(`dataExport.figures.${name}`, { count }), value: formatNumber(count) };
@@ -69,6 +71,12 @@ export function RestoreSheet({ dataExport, onConfirm, onClose }: RestoreSheetPro
           toCountFigure('reminders', reminders.length),
         ]}
       />
+      {damageCount > 0 && (
+        <Banner
+          tone="error"
+          message={t('dataExport.restore.damagedRecords', { count: damageCount })}
+        />
+      )}
       {timer && !discardsTimer && (
         <Banner tone="info" icon="timer-outline" message={t('dataExport.restore.timerKept')} />
       )}

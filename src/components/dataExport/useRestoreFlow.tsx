@@ -4,9 +4,11 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import type { ExternalFile } from '../../services/FilePicker';
 import {
   pickExportFile,
   readExportFile,
+  recoverExportFile,
   restoreExport,
 } from '../../store/dataExport/restoreThunks';
 import type { DataExport } from '../../types/dataExport';
@@ -17,7 +19,7 @@ import { RestoreSheet } from './RestoreSheet';
 
 type RestoreStep =
   | { name: 'checking' | 'writing'; progress: number }
-  | { name: 'refused'; error: AppError }
+  | { name: 'refused'; file: ExternalFile; error: AppError }
   | { name: 'confirming'; dataExport: DataExport };
 
 /** The caller renders `restoreSheet`. */
@@ -28,19 +30,22 @@ export function useRestoreFlow() {
   const showSnackbar = useSnackbar();
   const [step, setStep] = useState<RestoreStep | null>(null);
 
-  const { run: startRestore } = useAsyncHandler(async () => {
-    const picked = await runAction(dispatch(pickExportFile()));
-    if (!picked.ok || picked.value === null) {
-      return;
-    }
+  async function checkFile(file: ExternalFile, readFile: typeof readExportFile) {
     const onProgress = (progress: number) => setStep({ name: 'checking', progress });
     onProgress(0);
-    const read = await dispatch(readExportFile(picked.value, onProgress));
+    const read = await dispatch(readFile(file, onProgress));
     setStep(
       read.ok
         ? { name: 'confirming', dataExport: read.value }
-        : { name: 'refused', error: read.error },
+        : { name: 'refused', file, error: read.error },
     );
+  }
+
+  const { run: startRestore } = useAsyncHandler(async () => {
+    const picked = await runAction(dispatch(pickExportFile()));
+    if (picked.ok && picked.value !== null) {
+      await checkFile(picked.value, readExportFile);
+    }
   });
 
   async function confirmRestore(dataExport: DataExport, mayDiscardTimer: boolean) {
@@ -60,7 +65,14 @@ export function useRestoreFlow() {
     const closeSheet = () => setStep(null);
     switch (current.name) {
       case 'refused':
-        return <RefusalSheet error={current.error} onRetry={startRestore} onClose={closeSheet} />;
+        return (
+          <RefusalSheet
+            error={current.error}
+            onRecover={() => checkFile(current.file, recoverExportFile)}
+            onRetry={startRestore}
+            onClose={closeSheet}
+          />
+        );
       case 'confirming':
         return (
           <RestoreSheet

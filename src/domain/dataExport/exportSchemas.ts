@@ -3,18 +3,19 @@ import { BYTES_PER_MEGABYTE, LIMITS } from '../../constants/limits';
 import { exceedsByteCount } from '../../utils/text';
 import { settingsSchema } from '../profile/profileSchemas';
 import { reminderSchema } from '../reminders/reminderSchemas';
-import { createCheck, idSchema } from '../validation/schemas';
+import { createCheck, createIntegerSchema, idSchema } from '../validation/schemas';
 import { EXPORT_FORMAT, EXPORT_VERSION } from './exportFormat';
 import { storedUtcTimestampSchema } from './storedTimestampSchemas';
 
 const MAX_DAMAGED_KEY_LENGTH = 500;
 const MAX_DAMAGED_TEXT_BYTES = LIMITS.maxStoredValueMegabytes * BYTES_PER_MEGABYTE;
 
-const profileSchema = v.object({
+export const profileSchema = v.object({
   id: idSchema,
   ...settingsSchema.entries,
   createdAt: storedUtcTimestampSchema,
   lastExportAt: v.nullable(storedUtcTimestampSchema),
+  acknowledgedDamageCount: createIntegerSchema(0, Number.MAX_SAFE_INTEGER, 'valueInvalid'),
 });
 
 const damagedRecordSchema = v.object({

@@ -34,7 +34,7 @@ function findRecordedEntryError(entry: TimeEntry): AppError | null {
     : findDurationError(entry);
 }
 
-function findEntryError(entry: TimeEntry, records: OrderRecords): AppError | null {
+export function findEntryError(entry: TimeEntry, records: OrderRecords): AppError | null {
   if (entry.orderId !== records.order.id) {
     return { code: 'referenceUnknown', field: 'orderId' };
   }

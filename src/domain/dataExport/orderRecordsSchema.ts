@@ -25,7 +25,7 @@ const statusSchema = v.picklist([
 ]);
 
 /** The editor's limits on operations do not apply: imports add some, and a recovered order can have none. */
-const orderSchema = v.object({
+export const orderSchema = v.object({
   id: idSchema,
   number: orderNumberSchema,
   status: statusSchema,
@@ -55,7 +55,7 @@ const orderSchema = v.object({
 });
 
 /** Admits the differences that an adjustment holds. `findEntryError` narrows it for other entries. */
-const entrySchema = v.object({
+export const entrySchema = v.object({
   id: idSchema,
   orderId: v.string(),
   operationId: v.string(),
@@ -82,7 +82,7 @@ const entrySchema = v.object({
   hasAdjustments: v.boolean(),
 });
 
-const signatureSchema = v.object({
+export const signatureSchema = v.object({
   ...signatureContentSchema.entries,
   isImported: v.boolean(),
   sentAt: optionalTimestampSchema,

@@ -3,7 +3,7 @@ import { toUtcTimestamp } from '../time/timestamps';
 import { assignPositions } from './operations';
 import { INITIAL_ORDER_HISTORY } from './saveOrder';
 
-const UNKNOWN_TEXT = '?';
+export const UNKNOWN_TEXT = '?';
 
 /**
  * Stands in for an order whose stored value is damaged, so that its entries stay visible and

@@ -6,14 +6,14 @@ import { toUtcTimestamp } from '../time/timestamps';
 import { parseInput } from '../validation/parseInput';
 import { settingsSchema, welcomeSchema, type Settings, type WelcomeInput } from './profileSchemas';
 
-export function planCreateProfile(context: PlanContext, input: WelcomeInput): Plan {
-  const parsed = parseInput(welcomeSchema, input);
-  if (!parsed.ok) {
-    return parsed;
-  }
-  const profile: Profile = {
-    id: context.createId(),
-    ...parsed.value,
+export function createInitialProfile(
+  { createId, epochMs }: PlanContext,
+  { role, displayName }: WelcomeInput,
+): Profile {
+  return {
+    id: createId(),
+    role,
+    displayName,
     defaultBreakMin: 0,
     roundingMin: 0,
     reportEmail: null,
@@ -23,10 +23,15 @@ export function planCreateProfile(context: PlanContext, input: WelcomeInput): Pl
     nextOrderNumber: 1,
     csvFormat: null,
     language: null,
-    createdAt: toUtcTimestamp(context.epochMs),
+    createdAt: toUtcTimestamp(epochMs),
     lastExportAt: null,
+    acknowledgedDamageCount: 0,
   };
-  return planChange({ profile });
+}
+
+export function planCreateProfile(context: PlanContext, input: WelcomeInput): Plan {
+  const parsed = parseInput(welcomeSchema, input);
+  return parsed.ok ? planChange({ profile: createInitialProfile(context, parsed.value) }) : parsed;
 }
 
 export function planUpdateSettings({ data }: PlanContext, input: Partial<Settings>): Plan {

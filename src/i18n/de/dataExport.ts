@@ -43,6 +43,9 @@ export const dataExport: typeof english = {
       title: 'Diese Datei lässt sich nicht wiederherstellen',
       message: 'Auf diesem Handy wurde nichts geändert.',
       damagedValue: 'Der Export enthält einen beschädigten Wert',
+      recoveryMessage:
+        'Wenn Sie keine andere Kopie haben, können Sie die beschädigten Datensätze auslassen.',
+      recover: 'Mit dem intakten Rest fortfahren',
       retry: 'Andere Datei wählen',
     },
     question: 'Diesen Export wiederherstellen?',
@@ -52,6 +55,10 @@ export const dataExport: typeof english = {
     replacesTitle: 'Ersetzt alles auf diesem Handy',
     replacesMessage:
       'Einstellungen, Erinnerungen, {{orders}} und {{entries}}, davon {{unsent}} nicht gesendet und {{uninvoiced}} nicht abgerechnet.',
+    damagedRecords_one:
+      '{{count}} beschädigter Datensatz zählt nicht mit. Prüfen Sie danach Ihre Stunden.',
+    damagedRecords_other:
+      '{{count}} beschädigte Datensätze zählen nicht mit. Prüfen Sie danach Ihre Stunden.',
     invoicingNote:
       'Stunden, die seit dem Export abgerechnet wurden, erscheinen wieder als nicht abgerechnet.',
     timerKept: 'Die Stoppuhr läuft weiter.',

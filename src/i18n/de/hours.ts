@@ -49,7 +49,7 @@ export const hours: typeof english = {
   empty: {
     title: 'Noch keine Stunden',
     office: 'Hier stehen die Zeiten, die Sie von Mitarbeitern importieren oder selbst erfassen.',
-    employee: 'Starten Sie den Timer in einem Auftrag oder tragen Sie eine Zeit ein.',
+    employee: 'Starten Sie die Stoppuhr in einem Auftrag oder tragen Sie eine Zeit ein.',
     action: 'Zu den Aufträgen',
   },
   emptyPeriod: {

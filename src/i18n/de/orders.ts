@@ -36,10 +36,4 @@ export const orders: typeof english = {
     chooseFile: 'Datei wählen',
     chooseFileDescription: 'Eine .whorder-Datei aus einer E-Mail',
   },
-  damaged: {
-    title_one: '{{count}} gespeicherter Datensatz ist beschädigt',
-    title_other: '{{count}} gespeicherte Datensätze sind beschädigt',
-    message:
-      'Alles andere ist in Ordnung, aber bitte prüfen Sie die Stunden. Erneutes Einlesen einer Auftrags- oder Zeitendatei holt ihren Inhalt zurück, und ein Export bewahrt den beschädigten Text auf.',
-  },
 };

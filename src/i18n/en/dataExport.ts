@@ -37,6 +37,8 @@ export const dataExport = {
       title: 'This file cannot be restored',
       message: 'Nothing on this phone was changed.',
       damagedValue: 'The export holds a damaged value',
+      recoveryMessage: 'If you have no other copy, you can leave the damaged records out.',
+      recover: 'Continue with the intact records',
       retry: 'Choose another file',
     },
     question: 'Restore this export?',
@@ -46,6 +48,8 @@ export const dataExport = {
     replacesTitle: 'Replaces everything on this phone',
     replacesMessage:
       'Settings, reminders, {{orders}} and {{entries}}, with {{unsent}} not sent and {{uninvoiced}} not invoiced.',
+    damagedRecords_one: '{{count}} damaged record is not counted. Check your hours afterwards.',
+    damagedRecords_other: '{{count}} damaged records are not counted. Check your hours afterwards.',
     invoicingNote: 'Hours invoiced since the export will show as not invoiced.',
     timerKept: 'The running timer keeps running.',
     timerDiscarded:

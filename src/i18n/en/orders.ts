@@ -34,10 +34,4 @@ export const orders = {
     chooseFile: 'Choose file',
     chooseFileDescription: 'A .whorder file from an e-mail',
   },
-  damaged: {
-    title_one: '{{count}} stored record is damaged',
-    title_other: '{{count}} stored records are damaged',
-    message:
-      'Everything else is intact, but check your hours. Importing an order or times file again brings its content back, and an export keeps the damaged text.',
-  },
 };

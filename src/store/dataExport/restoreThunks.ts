@@ -1,15 +1,22 @@
 import { MAX_EXPORT_FILE_BYTES } from '../../domain/dataExport/exportFormat';
 import { parseDataExport } from '../../domain/dataExport/parseDataExport';
+import { recoverDataExport } from '../../domain/dataExport/recovery/recoverDataExport';
 import { createRestoredData, isTimerDiscarded } from '../../domain/dataExport/restoreData';
 import type { ProgressHandler } from '../../repository/Repository';
 import type { ExternalFile } from '../../services/FilePicker';
 import type { DataExport } from '../../types/dataExport';
 import type { Result } from '../../types/result';
 import { fail, succeed } from '../../utils/result';
-import { readExternalFile } from '../files/readExternalFile';
+import { readExternalFile, type ReadOptions } from '../files/readExternalFile';
 import { selectTimer } from '../selectors';
 import type { AppThunk } from '../storeTypes';
-import { replaceAllData } from '../writePath';
+import { createPlanContext, replaceAllData } from '../writePath';
+
+const READ_OPTIONS: ReadOptions = {
+  maxByteCount: MAX_EXPORT_FILE_BYTES,
+  tooLargeCode: 'exportFileTooLarge',
+  notTextCode: 'notAnExport',
+};
 
 export interface RestoreOptions {
   /** The user has agreed to lose a running timer whose operation the export lacks. */
@@ -36,14 +43,26 @@ export function readExportFile(
   onProgress?: ProgressHandler,
 ): AppThunk<Promise<Result<DataExport>>> {
   return async dispatch => {
-    const text = await dispatch(
-      readExternalFile(file, {
-        maxByteCount: MAX_EXPORT_FILE_BYTES,
-        tooLargeCode: 'exportFileTooLarge',
-        notTextCode: 'notAnExport',
-      }),
-    );
+    const text = await dispatch(readExternalFile(file, READ_OPTIONS));
     return text.ok ? parseDataExport(text.value, onProgress) : text;
+  };
+}
+
+/** Reads the intact records of a file that `readExportFile` refused, and changes nothing. */
+export function recoverExportFile(
+  file: ExternalFile,
+  onProgress?: ProgressHandler,
+): AppThunk<Promise<Result<DataExport>>> {
+  return async (dispatch, getState, { services }) => {
+    const text = await dispatch(readExternalFile(file, READ_OPTIONS));
+    if (!text.ok) {
+      return text;
+    }
+    const context = createPlanContext(getState(), services);
+    return recoverDataExport(context, text.value, onProgress).catch(error => {
+      services.logger.logError('Recovering the export file failed', error);
+      return fail('exportDamaged');
+    });
   };
 }
 

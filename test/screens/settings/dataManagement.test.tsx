@@ -154,6 +154,21 @@ describe('Restore from export', () => {
     expect(app.getData()).toEqual(phone.getData());
   });
 
+  test('restores the intact records of a refused export when the user asks for it', async () => {
+    const file = await createExportFile();
+    const phone = await startOfficePhone();
+    const text = file.text.replace('"durationMin":90', '"durationMin":98');
+    phone.services.filePicker.queueFiles({ ...file, text });
+    const app = await openSettings(phone);
+    await app.pressButton(/^Restore from export/);
+
+    await app.pressButton('Continue with the intact records');
+    expect(screen.getByText(/^1 damaged record is not counted/)).toBeOnTheScreen();
+    await app.pressButton('Replace data');
+
+    expect(screen.getByText('Restored 2 orders')).toBeOnTheScreen();
+  });
+
   test('offers another file after a refusal', async () => {
     const phone = await startOfficePhone();
     phone.services.filePicker.queueFiles({ name: 'notes.txt', text: 'Buy tiles' });
