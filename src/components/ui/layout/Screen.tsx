@@ -20,6 +20,8 @@ import { ScreenHeader } from './ScreenHeader';
 
 interface ScreenProps {
   title?: string;
+  /** A line beneath the title, such as the order that the screen belongs to. */
+  subtitle?: string;
   /** Defaults to `none` on a tab, which shows the large title, and to `back` elsewhere. */
   leading?: 'back' | 'close' | 'none';
   headerAction?: ReactNode;
@@ -40,6 +42,7 @@ interface ScreenProps {
 
 export function Screen({
   title,
+  subtitle,
   leading,
   headerAction,
   header,
@@ -79,6 +82,7 @@ export function Screen({
         {title !== undefined && (
           <ScreenHeader
             title={title}
+            subtitle={subtitle}
             leading={leading ?? (isTab ? 'none' : 'back')}
             action={headerAction}
             isInverse={Boolean(backdrop)}

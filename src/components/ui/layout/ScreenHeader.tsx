@@ -8,6 +8,7 @@ import { Text } from '../Text';
 
 interface ScreenHeaderProps {
   title: string;
+  subtitle?: string;
   /** `none` shows the large title of a tab. */
   leading: 'back' | 'close' | 'none';
   action?: ReactNode;
@@ -17,7 +18,7 @@ interface ScreenHeaderProps {
 
 const LEADING_ICONS = { back: 'chevron-left', close: 'close' } as const;
 
-export function ScreenHeader({ title, leading, action, isInverse }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, leading, action, isInverse }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const color = isInverse ? 'inverseHeading' : 'heading';
@@ -33,15 +34,21 @@ export function ScreenHeader({ title, leading, action, isInverse }: ScreenHeader
           onPress={() => navigation.goBack()}
         />
       )}
-      <Text
-        role="heading"
-        variant={isLarge ? 'screenTitle' : 'header'}
-        color={color}
-        numberOfLines={2}
-        style={isLarge ? styles.largeTitle : styles.title}
-      >
-        {title}
-      </Text>
+      <View style={isLarge ? styles.largeTitle : styles.title}>
+        <Text
+          role="heading"
+          variant={isLarge ? 'screenTitle' : 'header'}
+          color={color}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
       {action}
     </View>
   );
