@@ -60,13 +60,20 @@ export function OrderEditorScreen({ navigation, route }: RootScreenProps<'OrderE
   }
 
   async function saveChanges(id: string, values: OrderFormValues) {
-    const isOnOtherPhone = findOrder(id)?.order.status === 'handed_out';
     const result = await runAction(dispatch(updateOrder(id, values)));
-    if (result.ok) {
-      allowLeaving();
-      showSnackbar(t(isOnOtherPhone ? 'orderEditor.savedHandOutAgain' : 'orderEditor.saved'));
-      navigation.goBack();
+    if (!result.ok) {
+      return;
     }
+    if (result.value.isHandOutOutdated) {
+      showSnackbar(t('orderEditor.savedAfterHandOut'), {
+        label: t('orderEditor.handOutAgain'),
+        onPress: () => navigation.navigate('HandOut', { orderId: id }),
+      });
+    } else {
+      showSnackbar(t('orderEditor.saved'));
+    }
+    allowLeaving();
+    navigation.goBack();
   }
 
   const handleSavePress = form.handleSubmit(values =>

@@ -25,7 +25,7 @@ export function OperationRow(props: OperationRowProps) {
     : t('orderEditor.noPlannedHours');
 
   return (
-    <SwipeToDeleteRow deleteLabel={t('common.delete')} onDelete={onDelete}>
+    <SwipeToDeleteRow deleteLabel={t('orderEditor.deleteOperation', { name })} onDelete={onDelete}>
       {actionProps => (
         <View style={styles.row}>
           <View style={styles.texts}>

@@ -1,7 +1,17 @@
 import { buildOperationInput, buildOrderFormValues } from '../../../test/factories/formValues';
-import { startOfficePhone, startPhonesWithOrder } from '../../../test/factories/testPhone';
+import {
+  startOfficePhone,
+  startPhonesWithOrder,
+  type TestPhone,
+} from '../../../test/factories/testPhone';
 import { deleteOrder, updateOrder } from '../../store/orders/orderThunks';
 import { updateSettings } from '../../store/profile/profileThunks';
+import { toOrderFormValues } from './orderForm';
+
+function renameOrder(office: TestPhone, orderId: string, title: string) {
+  const values = toOrderFormValues(office.getOrder(orderId).order);
+  return office.dispatch(updateOrder(orderId, { ...values, title }));
+}
 
 test('numbers an order from the prefix and counter in Settings', async () => {
   const office = await startOfficePhone({ orderNumberPrefix: 'A27-', nextOrderNumber: 12 });
@@ -30,6 +40,30 @@ test('sets a handed-out order back to draft on saving', async () => {
   const { office, orderId } = await startPhonesWithOrder();
   await office.dispatch(updateOrder(orderId, buildOrderFormValues()));
   expect(office.getOrder(orderId).order.status).toBe('draft');
+});
+
+test('leaves a handed-out order as it is when no value changes', async () => {
+  const { office, orderId } = await startPhonesWithOrder();
+  const { order } = office.getOrder(orderId);
+  office.services.clock.advanceMinutes(5);
+  await renameOrder(office, orderId, ` ${order.title} `);
+  expect(office.getOrder(orderId).order).toEqual(order);
+});
+
+test('reports an outdated hand-out when a handed-out order changes', async () => {
+  const { office, orderId } = await startPhonesWithOrder();
+  expect(await renameOrder(office, orderId, 'Guest bathroom')).toMatchObject({
+    value: { isHandOutOutdated: true },
+  });
+});
+
+test('reports no outdated hand-out when the office works on an unassigned order', async () => {
+  const office = await startOfficePhone();
+  const orderId = await office.createOrder({ assigneeName: '' });
+  await office.addEntry(orderId);
+  expect(await renameOrder(office, orderId, 'Guest bathroom')).toMatchObject({
+    value: { isHandOutOutdated: false },
+  });
 });
 
 test('keeps the status of an order in progress on saving', async () => {

@@ -1,11 +1,13 @@
 import { LIMITS } from '../../constants/limits';
-import type { WorkOrder } from '../../types/order';
+import type { OrderRecords, WorkOrder } from '../../types/order';
 import { fail } from '../../utils/result';
+import { isOwnEntry } from '../entries/entryState';
 import { planChange, requireProfile, type Plan, type PlanContext } from '../plan';
 import { toUtcTimestamp } from '../time/timestamps';
 import { parseInput } from '../validation/parseInput';
 import { assignPositions, findOperationRemovalError } from './operations';
 import { createOrderAggregate, getOrder, updateOrderFields } from './orderAggregate';
+import { toOrderFormValues } from './orderForm';
 import { allocateOrderNumber } from './orderNumber';
 import { orderFormSchema, type OrderFormValues } from './orderSchemas';
 
@@ -52,11 +54,27 @@ export function planCreateOrder(context: PlanContext, values: OrderFormValues): 
   );
 }
 
+function hasEqualFormValues(left: WorkOrder, right: WorkOrder): boolean {
+  const [leftText, rightText] = [left, right].map(order =>
+    JSON.stringify({ ...toOrderFormValues(order), operations: assignPositions(order.operations) }),
+  );
+  return leftText === rightText;
+}
+
+/** An entry replaces the status `handed_out`, so an assignee or an import has to show it then. */
+function isWithEmployee({ order, entries }: OrderRecords): boolean {
+  if (order.status === 'in_progress' && order.originDeviceId !== null) {
+    return order.assigneeName !== '' || !entries.every(isOwnEntry);
+  }
+  return order.status === 'handed_out';
+}
+
+/** Saving the stored values changes nothing. */
 export function planUpdateOrder(
   { data, epochMs }: PlanContext,
   orderId: string,
   values: OrderFormValues,
-): Plan {
+): Plan<{ isHandOutOutdated: boolean }> {
   const found = getOrder(data, orderId);
   if (!found.ok) {
     return found;
@@ -80,5 +98,7 @@ export function planUpdateOrder(
     status: order.status === 'handed_out' ? 'draft' : order.status,
     updatedAt: toUtcTimestamp(epochMs),
   });
-  return planChange({ savedOrders: [updated] });
+  return hasEqualFormValues(order, updated.order)
+    ? planChange({}, { isHandOutOutdated: false })
+    : planChange({ savedOrders: [updated] }, { isHandOutOutdated: isWithEmployee(found.value) });
 }

@@ -19,9 +19,11 @@ export const orderEditor: typeof english = {
   noPlannedHours: 'Keine Planstunden',
   moveUp: '{{name}} nach oben',
   moveDown: '{{name}} nach unten',
+  deleteOperation: '{{name}} löschen',
   save: 'Auftrag speichern',
   saved: 'Auftrag gespeichert',
-  savedHandOutAgain: 'Gespeichert. Bitte erneut ausgeben, damit die Änderungen ankommen',
+  handOutAgain: 'Neu ausgeben',
+  savedAfterHandOut: 'Gespeichert. Der Mitarbeiter hat noch den alten Stand',
   operation: {
     newTitle: 'Neuer Arbeitsgang',
     editTitle: 'Arbeitsgang bearbeiten',
@@ -29,6 +31,6 @@ export const orderEditor: typeof english = {
     namePlaceholder: 'Ein Schritt des Auftrags',
     plannedHours: 'Planstunden',
     description: 'Beschreibung',
-    addAnother: 'Noch einer',
+    addAnother: 'Noch einen',
   },
 };

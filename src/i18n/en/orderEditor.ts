@@ -17,9 +17,11 @@ export const orderEditor = {
   noPlannedHours: 'No planned hours',
   moveUp: 'Move {{name}} up',
   moveDown: 'Move {{name}} down',
+  deleteOperation: 'Delete {{name}}',
   save: 'Save order',
   saved: 'Order saved',
-  savedHandOutAgain: 'Saved. Hand the order out again to pass on the changes',
+  handOutAgain: 'Hand out again',
+  savedAfterHandOut: 'Saved. The employee still has the old version',
   operation: {
     newTitle: 'New operation',
     editTitle: 'Edit operation',
