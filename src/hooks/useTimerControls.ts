@@ -44,7 +44,11 @@ export function useTimerControls(): TimerControls {
         showSnackbar(t('timer.saved', { operation, duration: formatMinutes(entry.durationMin) }), {
           label: t('timer.addDetails'),
           onPress: () =>
-            navigation.navigate('EntryEditor', { orderId: entry.orderId, entryId: entry.id }),
+            navigation.navigate('EntryEditor', {
+              orderId: entry.orderId,
+              entryId: entry.id,
+              shouldRevealDetails: true,
+            }),
         });
       }
     }

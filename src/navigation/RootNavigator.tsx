@@ -33,7 +33,11 @@ export function RootNavigator({ hasProfile }: { hasProfile: boolean }) {
           <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
           <Stack.Screen name="HandOut" component={HandOutScreen} />
           <Stack.Screen name="Scan" component={ScanScreen} />
-          <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
+          <Stack.Screen
+            name="EntryEditor"
+            component={EntryEditorScreen}
+            getId={({ params }) => params.entryId}
+          />
           <Stack.Screen name="TimerReview" component={TimerReviewScreen} />
           <Stack.Screen name="SendTimes" component={SendTimesScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />

@@ -14,7 +14,7 @@ import { selectOrderById, selectProfile } from '../store/selectors';
 import type { RootScreenProps } from '../types/navigation';
 
 export function EntryEditorScreen({ navigation, route }: RootScreenProps<'EntryEditor'>) {
-  const { orderId, entryId } = route.params;
+  const { orderId, entryId, shouldRevealDetails } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const today = useToday();
@@ -55,6 +55,7 @@ export function EntryEditorScreen({ navigation, route }: RootScreenProps<'EntryE
       order={aggregate.order}
       defaultValues={toEntryFormValues(entry)}
       original={entry}
+      shouldRevealDetails={shouldRevealDetails}
       onSave={values => dispatch(updateEntry({ orderId, entryId: entry.id }, values))}
       removal={{ label: t('common.delete'), onPress: () => deleteEntry(entry) }}
     />

@@ -5,9 +5,9 @@ import { EntryForm } from '../components/entryEditor/EntryForm';
 import { Banner } from '../components/ui/Banner';
 import { Screen } from '../components/ui/layout/Screen';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useDescribeEntryError } from '../hooks/useDescribeEntryError';
 import { useFeedback } from '../hooks/useFeedback';
 import { useRunAction } from '../hooks/useRunAction';
-import { describeError } from '../i18n/describeError';
 import { selectOrderById } from '../store/selectors';
 import { getTimerReview } from '../store/timer/getTimerReview';
 import { discardTimer, saveReviewedTimer } from '../store/timer/timerThunks';
@@ -19,6 +19,7 @@ export function TimerReviewScreen({ navigation, route }: RootScreenProps<'TimerR
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const { requestConfirmation } = useFeedback();
+  const describeEntryError = useDescribeEntryError();
   const [review] = useState(() => dispatch(getTimerReview()));
   const aggregate = useAppSelector(state => review && selectOrderById(state, review.orderId));
 
@@ -54,7 +55,7 @@ export function TimerReviewScreen({ navigation, route }: RootScreenProps<'TimerR
         <Banner
           tone="warning"
           icon="timer-alert-outline"
-          title={review.reason ? describeError(t, review.reason) : undefined}
+          title={review.reason ? describeEntryError(review.reason) : undefined}
           message={t('entryEditor.review.keepsRunning')}
         />
       }

@@ -19,8 +19,8 @@ export type RootStackParamList = {
   HandOut: { orderId: string };
   /** `shouldPickFiles` opens the file picker at once. */
   Scan: { shouldPickFiles: boolean } | undefined;
-  /** Without `entryId`, adds an entry. */
-  EntryEditor: { orderId: string; entryId?: string };
+  /** Without `entryId`, adds an entry. `shouldRevealDetails` scrolls to the note and materials. */
+  EntryEditor: { orderId: string; entryId?: string; shouldRevealDetails?: boolean };
   /** Reviews the running timer's entry. `nextTarget` starts after it is saved or discarded. */
   TimerReview: { nextTarget: TimerTarget } | undefined;
   /** Without parameters, sends the unsent changes of all orders. */

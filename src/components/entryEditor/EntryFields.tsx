@@ -8,7 +8,6 @@ import { spacing } from '../../theme/metrics';
 import type { WorkOrder } from '../../types/order';
 import { Card } from '../ui/Card';
 import { DateField } from '../ui/fields/DateField';
-import { FormTextField } from '../ui/fields/FormTextField';
 import { SelectField } from '../ui/fields/SelectField';
 import { BreakField } from './BreakField';
 import { DurationField } from './DurationField';
@@ -51,13 +50,6 @@ export function EntryFields({ control, order }: EntryFieldsProps) {
       ) : (
         <DurationField control={control} />
       )}
-      <FormTextField
-        control={control}
-        name="note"
-        label={t('entryEditor.note')}
-        placeholder={t('entryEditor.notePlaceholder')}
-        multiline
-      />
     </Card>
   );
 }

@@ -1,22 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { EntryFormValues } from '../../domain/entries/entryForm';
+import { useDescribeEntryError } from '../../hooks/useDescribeEntryError';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSnackbar } from '../../hooks/useSnackbar';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { describeError } from '../../i18n/describeError';
 import type { WorkOrder } from '../../types/order';
 import type { Result } from '../../types/result';
 import type { EntryTimes, TimeEntry } from '../../types/timeEntry';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Screen } from '../ui/layout/Screen';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { EntryDetailsFields } from './EntryDetailsFields';
 import { EntryFields } from './EntryFields';
-import { MaterialsField } from './MaterialsField';
+import { ModeField } from './ModeField';
 import { RecordedTimeCard } from './RecordedTimeCard';
 
 const FIELDS_WITH_ERROR = [
@@ -38,6 +37,8 @@ interface EntryFormProps {
   original?: EntryTimes;
   /** Shown above the fields. */
   notice?: ReactNode;
+  /** Scrolls to the note and materials. */
+  shouldRevealDetails?: boolean;
   onSave(values: EntryFormValues): Promise<Result<TimeEntry>>;
   /** Delete or Discard. `onPress` resolves with `true` when the screen is to close. */
   removal?: { label: string; onPress(): Promise<boolean> };
@@ -45,12 +46,13 @@ interface EntryFormProps {
 
 /** The screen for adding an entry, editing one and reviewing a timer. It closes after a save. */
 export function EntryForm(props: EntryFormProps) {
-  const { title, order, defaultValues, original, notice, onSave, removal } = props;
+  const { title, order, defaultValues, original, notice, shouldRevealDetails, onSave, removal } =
+    props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatHours } = useFormatters();
-  const { showError } = useFeedback();
-  const showSnackbar = useSnackbar();
+  const { showError, showSnackbar } = useFeedback();
+  const describeEntryError = useDescribeEntryError();
   const { control, formState, getValues, setError, clearErrors, watch } = useForm({
     defaultValues,
   });
@@ -73,7 +75,7 @@ export function EntryForm(props: EntryFormProps) {
     }
     const field = FIELDS_WITH_ERROR.find(name => name === result.error.field);
     if (field) {
-      setError(field, { message: describeError(t, result.error) });
+      setError(field, { message: describeEntryError(result.error) });
     } else {
       showError(result.error);
     }
@@ -88,6 +90,7 @@ export function EntryForm(props: EntryFormProps) {
   return (
     <Screen
       title={title}
+      subtitle={`${order.number} ${order.title}`}
       leading="close"
       footer={
         <ButtonRow>
@@ -99,24 +102,10 @@ export function EntryForm(props: EntryFormProps) {
       }
     >
       {notice}
-      <Controller
-        control={control}
-        name="mode"
-        render={({ field }) => (
-          <SegmentedControl
-            label={t('entryEditor.mode')}
-            options={[
-              { value: 'interval', label: t('entryEditor.modes.interval') },
-              { value: 'duration', label: t('entryEditor.modes.duration') },
-            ]}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <ModeField control={control} />
       <EntryFields control={control} order={order} />
       <RecordedTimeCard control={control} original={original} />
-      <MaterialsField control={control} />
+      <EntryDetailsFields control={control} shouldReveal={shouldRevealDetails} />
     </Screen>
   );
 }

@@ -59,7 +59,7 @@ export function MaterialSheet({ material, onSave, onDelete, onClose }: MaterialS
           <Button
             label={material ? t('common.delete') : t('common.cancel')}
             variant="outline"
-            onPress={material ? onDelete : onClose}
+            onPress={material ? onDelete : confirmClose}
           />
           <Button label={material ? t('common.done') : t('common.add')} onPress={submit} />
         </ButtonRow>

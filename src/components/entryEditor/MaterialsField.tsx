@@ -41,7 +41,7 @@ export function MaterialsField({ control }: { control: Control<EntryFormValues> 
         {materials.map((material, index) => (
           <SwipeToDeleteRow
             key={`${index} ${material.name}`}
-            deleteLabel={t('common.delete')}
+            deleteLabel={t('materials.delete', { name: material.name })}
             onDelete={() => replaceMaterial(index)}
           >
             {actionProps => (
@@ -57,7 +57,6 @@ export function MaterialsField({ control }: { control: Control<EntryFormValues> 
           title={t('materials.add')}
           titleColor="primary"
           icon="plus"
-          tone="success"
           hasChevron={false}
           onPress={handleAddPress}
         />

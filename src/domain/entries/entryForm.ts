@@ -47,6 +47,10 @@ export function toDurationOnlyStart(timestamp: LocalTimestamp): LocalTimestamp {
   return `${getLocalDate(timestamp)}T${DURATION_ONLY_START_TIME}:00${timestamp.slice(-6)}`;
 }
 
+export function canEndNextDay({ start, end }: Pick<EntryFormValues, 'start' | 'end'>): boolean {
+  return start !== null && end !== null && end <= start;
+}
+
 /** A new entry continues the order's latest operation. The default break only prefills the form. */
 export function createEntryFormValues(
   { order, entries }: OrderRecords,

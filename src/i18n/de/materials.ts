@@ -4,6 +4,7 @@ export const materials: typeof english = {
   title: 'Material',
   add: 'Material hinzufügen',
   edit: 'Material bearbeiten',
+  delete: '{{name}} löschen',
   name: 'Bezeichnung',
   namePlaceholder: 'Kupferrohr 15 mm',
   quantity: 'Menge',

@@ -2,6 +2,7 @@ export const materials = {
   title: 'Materials',
   add: 'Add material',
   edit: 'Edit material',
+  delete: 'Delete {{name}}',
   name: 'Material',
   namePlaceholder: 'Copper pipe 15 mm',
   quantity: 'Quantity',
