@@ -1,23 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { OperationProgress } from '../../domain/orders/operationProgress';
+import { isOverPlan, type OperationProgress } from '../../domain/orders/operationProgress';
 import { canRecordTime } from '../../domain/orders/orderStatus';
-import { formatMinutes } from '../../domain/time/durationText';
 import { spacing } from '../../theme/metrics';
 import type { WorkOrder } from '../../types/order';
+import { RecordedHours } from '../orders/RecordedHours';
 import { OperationTimerButton } from '../timer/OperationTimerButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { ExpandableText } from './ExpandableText';
 
-export function OperationProgressRow({
-  order,
-  operation,
-  recordedMinutes,
-  plannedMinutes,
-}: OperationProgress & { order: WorkOrder }) {
+interface OperationProgressRowProps {
+  order: WorkOrder;
+  progress: OperationProgress;
+}
+
+export function OperationProgressRow({ order, progress }: OperationProgressRowProps) {
   const { t } = useTranslation();
-  const isOverPlan = plannedMinutes !== null && recordedMinutes > plannedMinutes;
+  const { operation, recordedMinutes, plannedMinutes } = progress;
   const hasTimerButton = canRecordTime(order);
 
   return (
@@ -27,22 +27,15 @@ export function OperationProgressRow({
           <Text variant="rowTitle" style={styles.name}>
             {operation.name}
           </Text>
-          <Text variant="caption">
-            <Text variant="captionStrong" color={isOverPlan ? 'warning' : 'heading'}>
-              {formatMinutes(recordedMinutes)}
-            </Text>{' '}
-            {plannedMinutes === null
-              ? t('common.hourUnit')
-              : t('orderDetail.operations.ofPlanned', { duration: formatMinutes(plannedMinutes) })}
-          </Text>
+          <RecordedHours progress={progress} figureVariant="captionStrong" />
         </View>
         {plannedMinutes !== null && (
           <ProgressBar
-            label={t(`orderDetail.operations.${isOverPlan ? 'overPlan' : 'progress'}`, {
+            label={t(`orderDetail.operations.${isOverPlan(progress) ? 'overPlan' : 'progress'}`, {
               operation: operation.name,
             })}
             progress={recordedMinutes / plannedMinutes}
-            isWarning={isOverPlan}
+            isWarning={isOverPlan(progress)}
           />
         )}
         {operation.description !== '' && (

@@ -14,12 +14,12 @@ import type { OrderAggregate } from '../../types/order';
 import type { Profile } from '../../types/profile';
 import type { Material, TimeEntry } from '../../types/timeEntry';
 import { MaterialRow } from '../entries/MaterialRow';
+import { formatRecordedHours } from '../orders/RecordedHours';
 import { SignatureSection } from '../signatures/SignatureSection';
 import { GroupedRow } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
 import { EntriesHeader } from './EntriesHeader';
 import { OperationProgressRow } from './OperationProgressRow';
-import { OperationsHeader } from './OperationsHeader';
 import { OrderBanners } from './OrderBanners';
 import { OrderEntryRow } from './OrderEntryRow';
 import { OrderHeaderCard } from './OrderHeaderCard';
@@ -66,7 +66,16 @@ export function OrderDetailList({ aggregate, profile, onAddEntry }: OrderDetailL
     onPress: () => setAreMaterialsExpanded(!areMaterialsExpanded),
   };
   const sections: Section[] = [
-    { key: 'operations', data: operations, header: <OperationsHeader {...aggregate.summary} /> },
+    {
+      key: 'operations',
+      data: operations,
+      header: (
+        <SectionHeader
+          title={t('orderDetail.operations.title')}
+          detail={formatRecordedHours(t, aggregate.summary)}
+        />
+      ),
+    },
     {
       key: 'materials',
       data: shownMaterials,
@@ -91,7 +100,7 @@ export function OrderDetailList({ aggregate, profile, onAddEntry }: OrderDetailL
 
   function renderRowContent(row: Row, index: number) {
     if ('operation' in row) {
-      return <OperationProgressRow order={order} {...row} />;
+      return <OperationProgressRow order={order} progress={row} />;
     }
     if ('quantity' in row) {
       return <MaterialRow material={row} />;

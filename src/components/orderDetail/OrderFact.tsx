@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ColorRole } from '../../theme/colors';
-import type { FontWeight } from '../../theme/typography';
 import { spacing } from '../../theme/metrics';
+import type { FontWeight } from '../../theme/typography';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+
+const LINE_HEIGHT = 21;
 
 interface OrderFactProps {
   icon: IconName;
@@ -13,9 +15,12 @@ interface OrderFactProps {
 }
 
 export function OrderFact({ icon, text, color, weight }: OrderFactProps) {
+  const firstLineHeight = LINE_HEIGHT * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={20} color={color} />
+      <View style={[styles.icon, { height: firstLineHeight }]}>
+        <Icon name={icon} size={20} color={color} />
+      </View>
       <Text color={color} weight={weight} style={styles.text}>
         {text}
       </Text>
@@ -24,6 +29,7 @@ export function OrderFact({ icon, text, color, weight }: OrderFactProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  icon: { justifyContent: 'center' },
+  text: { flex: 1, lineHeight: LINE_HEIGHT },
 });

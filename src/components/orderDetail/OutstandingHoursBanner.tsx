@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../ui/Banner';
 import { requiresInvoicing, requiresSending } from '../../domain/orders/orderActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { OrderAggregate } from '../../types/order';
 import type { Role } from '../../types/profile';
+import { Banner } from '../ui/Banner';
 
 interface OutstandingHoursBannerProps {
   aggregate: OrderAggregate;
@@ -23,7 +23,7 @@ export function OutstandingHoursBanner({ aggregate, role, tone }: OutstandingHou
       t('orderDetail.outstanding.unsent', { hours: formatHours(summary.unsentMinutes) }),
     requiresSending(order, role) &&
       unsentChangeCount > unsentEntryCount &&
-      t('orderDetail.outstanding.unsentChanges', { count: unsentChangeCount - unsentEntryCount }),
+      t('orders.unsentChanges', { count: unsentChangeCount - unsentEntryCount }),
     requiresInvoicing(order, role) &&
       entries.some(entry => entry.invoicedAt === null) &&
       t('orderDetail.outstanding.uninvoiced', { hours: formatHours(summary.uninvoicedMinutes) }),

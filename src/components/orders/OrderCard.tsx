@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { countOverdueDays } from '../../domain/orders/dueDate';
-import { formatMinutes } from '../../domain/time/durationText';
+import { isOverPlan } from '../../domain/orders/operationProgress';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme/metrics';
@@ -11,10 +11,11 @@ import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
+import { formatRecordedHours, RecordedHours } from './RecordedHours';
 
 interface OrderCardProps {
   aggregate: OrderAggregate;
-  showsAssignee: boolean;
+  isAssigneeShown: boolean;
   onPress(orderId: string): void;
 }
 
@@ -24,7 +25,7 @@ function joinTexts(texts: (string | false)[], separator: string): string {
 
 export const OrderCard = memo(function OrderCardContent({
   aggregate: { order, summary },
-  showsAssignee,
+  isAssigneeShown,
   onPress,
 }: OrderCardProps) {
   const { t } = useTranslation();
@@ -32,21 +33,16 @@ export const OrderCard = memo(function OrderCardContent({
   const overdueDayCount = countOverdueDays(order, useToday());
   const { recordedMinutes, plannedMinutes } = summary;
   const isOverdue = overdueDayCount > 0;
-  const isOverPlan = plannedMinutes !== null && recordedMinutes > plannedMinutes;
 
-  const reference = joinTexts([order.number, showsAssignee && order.assigneeName], ' · ');
+  const reference = joinTexts([order.number, isAssigneeShown && order.assigneeName], ' · ');
   const customer = joinTexts([order.customerName, order.siteAddress], ' · ');
   const dueDate = order.dueDate
     ? t('common.dueDate', { date: formatDate(order.dueDate) })
     : t('orders.noDueDate');
   const dueText = isOverdue ? t('orderDetail.overdue', { count: overdueDayCount }) : dueDate;
-  const recorded = formatMinutes(recordedMinutes);
-  const planned =
-    plannedMinutes === null
-      ? t('common.hourUnit')
-      : t('orderDetail.operations.ofPlanned', { duration: formatMinutes(plannedMinutes) });
+  const hoursText = formatRecordedHours(t, summary);
   const status = t(`common.statuses.${order.status}`);
-  const label = [reference, order.title, customer, status, dueText, `${recorded} ${planned}`];
+  const label = [reference, order.title, customer, status, dueText, hoursText];
 
   return (
     <Card label={label.join(', ')} onPress={() => onPress(order.id)} style={styles.card}>
@@ -69,19 +65,14 @@ export const OrderCard = memo(function OrderCardContent({
         >
           {dueText}
         </Text>
-        <Text variant="caption">
-          <Text variant="rowTitle" color={isOverPlan ? 'warning' : 'heading'}>
-            {recorded}
-          </Text>{' '}
-          {planned}
-        </Text>
+        <RecordedHours progress={summary} figureVariant="rowTitle" />
       </View>
       {plannedMinutes !== null && (
         <View aria-hidden style={styles.progress}>
           <ProgressBar
-            label={`${recorded} ${planned}`}
+            label={hoursText}
             progress={recordedMinutes / plannedMinutes}
-            isWarning={isOverPlan}
+            isWarning={isOverPlan(summary)}
           />
         </View>
       )}

@@ -43,7 +43,7 @@ export function OrderList({ isOffice }: { isOffice: boolean }) {
       data={orders}
       keyExtractor={({ order }) => order.id}
       renderItem={({ item }) => (
-        <OrderCard aggregate={item} showsAssignee={isOffice} onPress={openOrder} />
+        <OrderCard aggregate={item} isAssigneeShown={isOffice} onPress={openOrder} />
       )}
       ListHeaderComponent={
         <View style={styles.header}>

@@ -3,11 +3,18 @@ import { groupBy } from '../../utils/collections';
 import { sumDurationMinutes } from '../entries/entryState';
 import { sumPlannedMinutes } from './operations';
 
-export interface OperationProgress {
-  operation: Operation;
+export interface PlanProgress {
   recordedMinutes: number;
   /** `null` without planned hours. */
   plannedMinutes: number | null;
+}
+
+export interface OperationProgress extends PlanProgress {
+  operation: Operation;
+}
+
+export function isOverPlan({ recordedMinutes, plannedMinutes }: PlanProgress): boolean {
+  return plannedMinutes !== null && recordedMinutes > plannedMinutes;
 }
 
 export function listOperationProgress({ order, entries }: OrderRecords): OperationProgress[] {

@@ -7,7 +7,7 @@ export const orderDetail: typeof english = {
   overdue_one: '{{count}} Tag überfällig',
   overdue_other: '{{count}} Tage überfällig',
   assignee: 'Zugewiesen an {{name}}',
-  notes: 'Notizen',
+  notes: 'Hinweise',
   call: '{{name}} anrufen',
   openMap: '{{address}} auf der Karte zeigen',
   linkFailures: {
@@ -24,7 +24,6 @@ export const orderDetail: typeof english = {
   },
   operations: {
     title: 'Arbeitsgänge',
-    ofPlanned: 'von {{duration}} h',
     progress: 'Verbrauchte Planstunden für {{operation}}',
     overPlan: '{{operation}} liegt über Plan',
   },
@@ -89,8 +88,6 @@ export const orderDetail: typeof english = {
   },
   outstanding: {
     unsent: '{{hours}} noch nicht gesendet',
-    unsentChanges_one: '{{count}} Änderung noch nicht gesendet',
-    unsentChanges_other: '{{count}} Änderungen noch nicht gesendet',
     uninvoiced: '{{hours}} noch nicht abgerechnet',
   },
   archive: {

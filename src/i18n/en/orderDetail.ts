@@ -22,7 +22,6 @@ export const orderDetail = {
   },
   operations: {
     title: 'Operations',
-    ofPlanned: 'of {{duration}} h',
     progress: 'Planned hours used for {{operation}}',
     overPlan: '{{operation}} is over plan',
   },
@@ -87,8 +86,6 @@ export const orderDetail = {
   },
   outstanding: {
     unsent: '{{hours}} not sent yet',
-    unsentChanges_one: '{{count}} change not sent yet',
-    unsentChanges_other: '{{count}} changes not sent yet',
     uninvoiced: '{{hours}} not invoiced yet',
   },
   archive: {

@@ -4,6 +4,7 @@ export const orders = {
   create: 'Create order',
   scanOrImport: 'Scan or import order',
   noDueDate: 'No due date',
+  ofPlanned: 'of {{duration}} h',
   readyToInvoice: 'Ready to invoice',
   thisWeek: 'This week',
   continue: 'Continue {{operation}}',
