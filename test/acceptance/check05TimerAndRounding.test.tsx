@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { startPhonesWithOrder } from '../factories/testPhone';
+import { pressControl } from '../pressControl';
 import { getButton, openOrder } from '../screens/orderDetail/openOrder';
 
 async function runTimerFrom0800To0907() {
   const { employee, orderId } = await startPhonesWithOrder({ roundingMin: 15 });
   const app = await openOrder(employee);
   app.services.clock.setTime('2027-01-13T08:00:00+01:00');
-  await app.pressButton('Start timer for Tiling');
+  await pressControl('Start timer for Tiling');
   app.services.clock.setTime('2027-01-13T09:07:00+01:00');
-  await app.pressButton('Stop timer');
+  await pressControl('Stop timer');
   return app.getOrder(orderId);
 }
 

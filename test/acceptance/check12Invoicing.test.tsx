@@ -1,34 +1,35 @@
 import { act, screen } from '@testing-library/react-native';
 import type { SourceFile } from '../../dev/fakes/createFakeFileStore';
 import { startOfficePhone, startEmployeePhone, type TestPhone } from '../factories/testPhone';
+import { pressControl } from '../pressControl';
 import { advanceTimers, restartApp } from '../renderApp';
 import { getButton, openOrder, queryButton } from '../screens/orderDetail/openOrder';
 
 const ENTRY_LABEL = 'Tiling, Alex · Today · 08:00–12:00, 4:00, Invoiced';
 
 async function mailOrder(office: TestPhone): Promise<SourceFile> {
-  const { pressButton, services } = await openOrder(office);
-  await pressButton('Hand out');
-  await pressButton('E-mail order');
+  const { services } = await openOrder(office);
+  await pressControl('Hand out');
+  await pressControl('E-mail order');
   return services.mailer.getLastAttachment('.whorder');
 }
 
 async function importAttachment(phone: TestPhone, attachment: SourceFile) {
-  const { services, user } = await restartApp(phone);
+  const { services } = await restartApp(phone);
   await act(async () => services.incomingFiles.openFile(attachment));
-  await user.press(await screen.findByRole('button', { name: 'Import' }));
   await advanceTimers();
+  await pressControl('Import');
 }
 
 async function finishOrderAndMailTimes(employee: TestPhone): Promise<SourceFile> {
-  const { pressButton, services } = await openOrder(employee);
-  await pressButton('Start timer for Tiling');
+  const { services } = await openOrder(employee);
+  await pressControl('Start timer for Tiling');
   services.clock.advanceMinutes(240);
-  await pressButton('Stop timer');
-  await pressButton('Mark done');
-  await pressButton('Tap to confirm instead');
-  await pressButton('Send times');
-  await pressButton('Send e-mail');
+  await pressControl('Stop timer');
+  await pressControl('Mark done');
+  await pressControl('Tap to confirm instead');
+  await pressControl('Send times');
+  await pressControl('Send e-mail');
   return services.mailer.getLastAttachment('.whorder');
 }
 
@@ -45,8 +46,8 @@ async function openDoneOrderInOffice() {
 
 async function invoiceDoneOrder() {
   const office = await openDoneOrderInOffice();
-  await office.pressButton('Mark invoiced');
-  await office.pressButton('Tap to confirm instead');
+  await pressControl('Mark invoiced');
+  await pressControl('Tap to confirm instead');
   return office;
 }
 
@@ -57,19 +58,19 @@ test('is done in the office after the employee marked it done and sent the times
 });
 
 test('shows only that order under the Invoiced filter after Mark invoiced', async () => {
-  const { pressButton } = await invoiceDoneOrder();
+  await invoiceDoneOrder();
 
-  await pressButton('Back');
-  await pressButton('Invoiced 1');
+  await pressControl('Back');
+  await pressControl('Invoiced 1');
 
   expect(screen.getByText('Bathroom renovation')).toBeOnTheScreen();
   expect(screen.queryByText('Roof repair')).toBeNull();
 });
 
 test('opens its entry read-only after Mark invoiced', async () => {
-  const { pressButton } = await invoiceDoneOrder();
+  await invoiceDoneOrder();
 
-  await pressButton(ENTRY_LABEL);
+  await pressControl(ENTRY_LABEL);
 
   expect(screen.getByText('Read-only')).toBeOnTheScreen();
   expect(queryButton(/^Save entry|^Delete/)).toBeNull();

@@ -1,6 +1,7 @@
 import { markInvoiced } from '../../src/store/orders/orderThunks';
 import { startTimer } from '../../src/store/timer/timerThunks';
 import type { BrowserPhone } from '../browser/harness/openPhone';
+import { pressButtons } from '../browser/harness/pressButtons';
 import { startPhonesWithOrder } from '../factories/testPhone';
 import { defineScenario } from './harness/defineScenario';
 
@@ -46,6 +47,16 @@ defineScenario('error', { data: createEmployeeData }, async phone => {
   await phone.page.getByRole('button', { name: phone.t('entryEditor.save') }).click();
 });
 
+defineScenario(
+  '12-hour-clock',
+  { data: createEmployeeData, locale: { uses24HourClock: false } },
+  phone => openEditor(phone, '10:00 PM'),
+);
+
+defineScenario('new-for-office', { data: 'office' }, phone =>
+  openEditor(phone, phone.t('orderDetail.actions.addEntry')),
+);
+
 defineScenario('duration-for-office', { data: 'office' }, async phone => {
   const { page, t } = phone;
   await openEditor(phone, t('orderDetail.actions.addEntry'));
@@ -71,6 +82,13 @@ defineScenario('material-sheet', { data: createEmployeeData }, async phone => {
 defineScenario('delete', { data: createEmployeeData }, async phone => {
   await openEditor(phone, '08:00');
   await phone.page.getByRole('button', { name: phone.t('common.delete'), exact: true }).click();
+});
+
+defineScenario('after-stop', { data: 'employee' }, async phone => {
+  const { t, evaluate } = phone;
+  await pressButtons(phone, new RegExp(t('orders.continue', { operation: 'Tiling' })));
+  await evaluate(({ services }) => services.clock.advanceMinutes(67));
+  await pressButtons(phone, t('timer.stop'), t('timer.addDetails'));
 });
 
 defineScenario('read-only', { data: createInvoicedData }, phone => openEditor(phone, '08:00'));

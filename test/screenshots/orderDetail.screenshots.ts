@@ -1,5 +1,6 @@
 import { applyStoredChange } from '../../src/store/dataReducer';
 import type { BrowserPhone } from '../browser/harness/openPhone';
+import { pressButtons } from '../browser/harness/pressButtons';
 import { swipeElement } from '../browser/harness/touch';
 import { waitUntilIdle } from '../browser/harness/waitUntilIdle';
 import { buildOperationInput } from '../factories/formValues';
@@ -36,18 +37,12 @@ async function createLongTextData() {
   return phone.getData();
 }
 
-async function pressButton({ page }: BrowserPhone, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-  await waitUntilIdle(page);
-}
-
-async function chooseFromMenu(phone: BrowserPhone, name: string) {
-  await pressButton(phone, phone.t('common.moreActions'));
-  await pressButton(phone, name);
+function chooseFromMenu(phone: BrowserPhone, name: string) {
+  return pressButtons(phone, phone.t('common.moreActions'), name);
 }
 
 async function startTiling(phone: BrowserPhone) {
-  await pressButton(phone, phone.t('timer.operation.stopped', { operation: 'Tiling' }));
+  await pressButtons(phone, phone.t('timer.operation.stopped', { operation: 'Tiling' }));
   await phone.evaluate(({ services }) => services.clock.advanceMinutes(67.7));
   await phone.page.getByRole('timer').getByText('1:07:42').waitFor();
 }
@@ -88,44 +83,53 @@ defineOrderScenario('timer-running', employee, BATHROOM, startTiling);
 
 defineOrderScenario('timer-paused', employee, BATHROOM, async phone => {
   await startTiling(phone);
-  await pressButton(phone, phone.t('timer.pause'));
+  await pressButtons(phone, phone.t('timer.pause'));
 });
 
 defineOrderScenario('timer-on-tab', employee, BATHROOM, async phone => {
   await startTiling(phone);
-  await pressButton(phone, phone.t('common.back'));
+  await pressButtons(phone, phone.t('common.back'));
 });
 
 defineOrderScenario('timer-switching', employee, BATHROOM, async phone => {
   await startTiling(phone);
-  await pressButton(phone, phone.t('timer.operation.stopped', { operation: 'Fit fixtures' }));
+  await pressButtons(phone, phone.t('timer.operation.stopped', { operation: 'Fit fixtures' }));
 });
 
 defineOrderScenario('timer-saved', employee, BATHROOM, async phone => {
   await startTiling(phone);
-  await pressButton(phone, phone.t('timer.stop'));
+  await pressButtons(phone, phone.t('timer.stop'));
+});
+
+defineOrderScenario('timer-stop-first', employee, BATHROOM, async phone => {
+  await startTiling(phone);
+  await pressButtons(phone, phone.t('orderDetail.actions.markDone'));
 });
 
 defineOrderScenario('menu', office, 'Boiler replacement', phone =>
-  pressButton(phone, phone.t('common.moreActions')),
+  pressButtons(phone, phone.t('common.moreActions')),
 );
 
 defineOrderScenario('mark-done', employee, BATHROOM, phone =>
-  pressButton(phone, phone.t('orderDetail.actions.markDone')),
+  pressButtons(phone, phone.t('orderDetail.actions.markDone')),
 );
 
 defineOrderScenario('mark-invoiced', office, 'Roof repair', phone =>
-  pressButton(phone, phone.t('orderDetail.actions.markInvoiced')),
+  pressButtons(phone, phone.t('orderDetail.actions.markInvoiced')),
 );
 
 defineOrderScenario('mark-invoiced-overlap', overlap, BATHROOM, phone =>
-  pressButton(phone, phone.t('orderDetail.actions.markInvoiced')),
+  pressButtons(phone, phone.t('orderDetail.actions.markInvoiced')),
 );
 
 defineOrderScenario('invoiced', office, 'Roof repair', async phone => {
-  await pressButton(phone, phone.t('orderDetail.actions.markInvoiced'));
-  await pressButton(phone, phone.t('common.confirmByTap'));
+  await pressButtons(phone, phone.t('orderDetail.actions.markInvoiced'));
+  await pressButtons(phone, phone.t('common.confirmByTap'));
 });
+
+defineOrderScenario('undo-invoicing', office, 'Shop fitting', phone =>
+  chooseFromMenu(phone, phone.t('orderDetail.actions.undoInvoicing')),
+);
 
 defineOrderScenario('archive', employee, BATHROOM, phone =>
   chooseFromMenu(phone, phone.t('orderDetail.actions.archive')),
@@ -133,7 +137,7 @@ defineOrderScenario('archive', employee, BATHROOM, phone =>
 
 defineOrderScenario('archived', office, 'Garden wall', async phone => {
   await chooseFromMenu(phone, phone.t('orderDetail.actions.archive'));
-  await pressButton(phone, phone.t('orderDetail.actions.archive'));
+  await pressButtons(phone, phone.t('orderDetail.actions.archive'));
 });
 
 defineOrderScenario('delete', office, 'Roof repair', phone =>

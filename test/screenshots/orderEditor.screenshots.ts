@@ -57,6 +57,13 @@ defineScenario('unsaved-changes', { data: 'office' }, async phone => {
 
 defineScenario('operations', { data: 'office' }, phone => editOrder(phone, 'Bathroom renovation'));
 
+defineScenario('hand-out-again', { data: 'office' }, async phone => {
+  const { page, t } = phone;
+  await editOrder(phone, 'Garden wall');
+  await page.getByLabel(t('orderEditor.title'), { exact: true }).fill('Garden wall and gate');
+  await page.getByRole('button', { name: t('orderEditor.save') }).click();
+});
+
 defineScenario('50-operations', { data: createDataWith50Operations }, phone =>
   editOrder(phone, 'Miller family'),
 );

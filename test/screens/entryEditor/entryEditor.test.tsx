@@ -3,11 +3,10 @@ import { markInvoiced } from '../../../src/store/orders/orderThunks';
 import { startPhonesWithOrder, type TestPhone } from '../../factories/testPhone';
 import { pickTime } from '../../pickers';
 import { pressControl } from '../../pressControl';
-import { restartApp } from '../../renderApp';
+import { openOrder } from '../orderDetail/openOrder';
 
 async function openEditor(phone: TestPhone, rowName: string | RegExp = 'Add entry') {
-  const app = await restartApp(phone);
-  await pressControl(/Miller family/);
+  const app = await openOrder(phone);
   await pressControl(rowName);
   return app;
 }
@@ -57,6 +56,21 @@ test('saves a night shift when Ends next day is on', async () => {
   expect(getOrder(orderId).entries).toMatchObject([{ end: '2027-01-14T02:30:00+01:00' }]);
 });
 
+test('names the order of the entry', async () => {
+  await openEditor((await startPhonesWithOrder()).employee);
+  expect(screen.getByText('WO-0001 Bathroom renovation')).toBeOnTheScreen();
+});
+
+test('names an overlap in 12-hour times when the phone uses them', async () => {
+  const { employee, orderId } = await startPhonesWithOrder();
+  await employee.addEntry(orderId, { date: '2027-01-13', end: '13:00' });
+  employee.services.deviceLocale.setSettings({ uses24HourClock: false });
+  await openEditor(employee);
+  await pickInterval('12:00', '14:00');
+  await pressControl('Save entry');
+  expect(screen.getByText('Overlaps Tiling, 8:00 AM–1:00 PM, on WO-0001')).toBeOnTheScreen();
+});
+
 test('lets the office record time under another name', async () => {
   const { office, orderId } = await startPhonesWithOrder();
   const { user, getOrder } = await openEditor(office);
@@ -89,6 +103,23 @@ test('fills in the unit of a suggested material', async () => {
   await pressControl('Add material');
   await pressControl('Grout');
   expect(screen.getByLabelText('Unit')).toHaveDisplayValue('bag');
+});
+
+test('asks before a typed material is cancelled', async () => {
+  const { user } = await openEditor((await startPhonesWithOrder()).employee);
+  await pressControl('Add material');
+  await user.paste(screen.getByLabelText('Material'), 'Grout');
+  await pressControl('Cancel');
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('refuses a 51st material', async () => {
+  const { employee, orderId } = await startPhonesWithOrder();
+  const materials = Array.from({ length: 50 }, () => ({ name: 'Grout', quantity: 1, unit: '' }));
+  await employee.addEntry(orderId, { materials });
+  const { user } = await openEditor(employee, /08:00–12:00/);
+  await user.press(screen.getByText('Add material'));
+  expect(screen.getByText('An entry holds up to 50 materials')).toBeOnTheScreen();
 });
 
 test('keeps the typed values when the write fails', async () => {

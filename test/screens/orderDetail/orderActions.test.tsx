@@ -3,6 +3,7 @@ import { markInvoiced } from '../../../src/store/orders/orderThunks';
 import { startOfficeWithLateTimes, startOfficeWithOverlap } from '../../factories/importedTimes';
 import { addReminder } from '../../factories/reminders';
 import { startPhonesWithOrder } from '../../factories/testPhone';
+import { chooseFromMenu, pressControl } from '../../pressControl';
 import { getButton, openOrder, openOrderWithTimer, queryButton } from './openOrder';
 
 const CONFIRM_LABEL = 'Tap to confirm instead';
@@ -25,7 +26,7 @@ test.each([
   { action: 'Remind me', heading: /reminder/i },
   { action: 'Duplicate', heading: 'New order' },
 ])('opens its screen when the office chooses $action', async ({ action, heading }) => {
-  const { chooseFromMenu } = await openOrderWithEntry('office');
+  await openOrderWithEntry('office');
 
   await chooseFromMenu(action);
 
@@ -34,39 +35,39 @@ test.each([
 
 describe('Mark done', () => {
   test('finishes the office’s own order without offering Send times', async () => {
-    const { pressButton, getStatus } = await openOrderWithEntry('office');
+    const { getStatus } = await openOrderWithEntry('office');
 
-    await pressButton('Mark done');
-    await pressButton(CONFIRM_LABEL);
+    await pressControl('Mark done');
+    await pressControl(CONFIRM_LABEL);
 
     expect(getStatus()).toBe('done');
     expect(screen.queryByText('Send the times now?')).toBeNull();
   });
 
   test('leads an employee to Send times', async () => {
-    const { pressButton } = await openOrderWithEntry('employee');
-    await pressButton('Mark done');
-    await pressButton(CONFIRM_LABEL);
+    await openOrderWithEntry('employee');
+    await pressControl('Mark done');
+    await pressControl(CONFIRM_LABEL);
 
-    await pressButton('Send times');
+    await pressControl('Send times');
 
     expect(screen.getByRole('heading', { name: 'Send times' })).toBeOnTheScreen();
   });
 
   test('warns when no time is recorded', async () => {
-    const { pressButton } = await openOrder((await startPhonesWithOrder()).employee);
+    await openOrder((await startPhonesWithOrder()).employee);
 
-    await pressButton('Mark done');
+    await pressControl('Mark done');
 
     expect(screen.getByText('No time is recorded on this order.')).toBeOnTheScreen();
   });
 
   test('keeps the status and shows an error when the write fails', async () => {
-    const { pressButton, services, getStatus } = await openOrderWithEntry('employee');
-    await pressButton('Mark done');
+    const { services, getStatus } = await openOrderWithEntry('employee');
+    await pressControl('Mark done');
     services.keyValueStore.failNextWrite();
 
-    await pressButton(CONFIRM_LABEL);
+    await pressControl(CONFIRM_LABEL);
 
     expect(screen.getByText('That did not work')).toBeOnTheScreen();
     expect(getStatus()).toBe('in_progress');
@@ -75,28 +76,28 @@ describe('Mark done', () => {
 
 describe('Mark invoiced', () => {
   test('totals only the hours that are not yet invoiced', async () => {
-    const { pressButton } = await openOrder((await startOfficeWithLateTimes()).office);
+    await openOrder((await startOfficeWithLateTimes()).office);
 
-    await pressButton('Mark invoiced');
+    await pressControl('Mark invoiced');
 
     expect(screen.getByText('2:30 h')).toBeOnTheScreen();
     expect(screen.getByText('Not included: 20:00 h invoiced earlier.')).toBeOnTheScreen();
   });
 
   test('names overlapping entries', async () => {
-    const { pressButton } = await openOrder((await startOfficeWithOverlap()).office);
+    await openOrder((await startOfficeWithOverlap()).office);
 
-    await pressButton('Mark invoiced');
+    await pressControl('Mark invoiced');
 
     expect(screen.getByText('2 entries overlap others')).toBeOnTheScreen();
     expect(screen.getByText(/Alex · Tue 12 Jan · 11:00–13:00/)).toBeOnTheScreen();
   });
 
   test('removes the timer buttons and Add entry', async () => {
-    const { pressButton } = await openOrderWithEntry('office');
+    await openOrderWithEntry('office');
 
-    await pressButton('Mark invoiced');
-    await pressButton(CONFIRM_LABEL);
+    await pressControl('Mark invoiced');
+    await pressControl(CONFIRM_LABEL);
 
     expect(queryButton(/^Start timer|^Add entry/)).toBeNull();
   });
@@ -105,10 +106,10 @@ describe('Mark invoiced', () => {
     const { office, orderId } = await startPhonesWithOrder();
     await office.addEntry(orderId);
     await office.dispatch(markInvoiced(orderId));
-    const { chooseFromMenu, pressButton, getOrder } = await openOrder(office);
+    const { getOrder } = await openOrder(office);
 
     await chooseFromMenu('Undo Mark invoiced');
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(getOrder(orderId).entries).toMatchObject([{ invoicedAt: null }]);
   });
@@ -116,7 +117,7 @@ describe('Mark invoiced', () => {
 
 describe('Archive', () => {
   test('warns of unsent hours', async () => {
-    const { chooseFromMenu } = await openOrderWithEntry('employee');
+    await openOrderWithEntry('employee');
 
     await chooseFromMenu('Archive');
 
@@ -124,11 +125,11 @@ describe('Archive', () => {
   });
 
   test('is reversed by Restore', async () => {
-    const { chooseFromMenu, pressButton, getStatus } = await openOrderWithEntry('office');
+    const { getStatus } = await openOrderWithEntry('office');
     await chooseFromMenu('Archive');
-    await pressButton('Archive');
+    await pressControl('Archive');
 
-    await pressButton('Restore');
+    await pressControl('Restore');
 
     expect(getStatus()).toBe('in_progress');
   });
@@ -139,7 +140,7 @@ describe('Delete order', () => {
     { role: 'office', warning: '4:00 h not invoiced yet' },
     { role: 'employee', warning: '4:00 h not sent yet' },
   ] as const)('tells the $role "$warning"', async ({ role, warning }) => {
-    const { chooseFromMenu } = await openOrderWithEntry(role);
+    await openOrderWithEntry(role);
 
     await chooseFromMenu('Delete order');
 
@@ -149,7 +150,7 @@ describe('Delete order', () => {
   test('names what else is lost', async () => {
     const { office, orderId } = await startOfficeWithLateTimes();
     await addReminder(office, { orderId });
-    const { chooseFromMenu } = await openOrder(office);
+    await openOrder(office);
 
     await chooseFromMenu('Delete order');
 
@@ -158,20 +159,20 @@ describe('Delete order', () => {
   });
 
   test('returns to the empty list after the user confirms', async () => {
-    const { chooseFromMenu, pressButton } = await openOrderWithEntry('office');
+    await openOrderWithEntry('office');
     await chooseFromMenu('Delete order');
 
-    await pressButton('Delete order');
+    await pressControl('Delete order');
 
     expect(screen.getByText('No work orders yet')).toBeOnTheScreen();
     expect(screen.getByText('WO-0001 deleted')).toBeOnTheScreen();
   });
 
   test('archives the order when the user chooses that instead', async () => {
-    const { chooseFromMenu, pressButton, getStatus } = await openOrderWithEntry('office');
+    const { getStatus } = await openOrderWithEntry('office');
     await chooseFromMenu('Delete order');
 
-    await pressButton('Archive instead');
+    await pressControl('Archive instead');
 
     expect(getStatus()).toBe('archived');
   });
@@ -179,7 +180,7 @@ describe('Delete order', () => {
 
 describe('with the order’s timer running', () => {
   test.each(['Archive', 'Delete order'])('%s asks to stop it first', async action => {
-    const { chooseFromMenu } = await openOrderWithTimer();
+    await openOrderWithTimer();
 
     await chooseFromMenu(action);
 
@@ -187,30 +188,30 @@ describe('with the order’s timer running', () => {
   });
 
   test('Mark invoiced includes its time after the user stops it', async () => {
-    const { pressButton, services } = await openOrderWithEntry('office');
-    await pressButton('Start timer for Tiling');
+    const { services } = await openOrderWithEntry('office');
+    await pressControl('Start timer for Tiling');
     services.clock.advanceMinutes(30);
 
-    await pressButton('Mark invoiced');
-    await pressButton('Stop and continue');
+    await pressControl('Mark invoiced');
+    await pressControl('Stop and continue');
 
     expect(screen.getByText('4:30 h')).toBeOnTheScreen();
   });
 
   test('Mark done changes nothing when the user cancels', async () => {
-    const { pressButton } = await openOrderWithTimer();
+    await openOrderWithTimer();
 
-    await pressButton('Mark done');
-    await pressButton('Cancel');
+    await pressControl('Mark done');
+    await pressControl('Cancel');
 
     expect(getButton('Stop timer')).toBeOnTheScreen();
   });
 
   test('Mark done gives way to the review when the time needs one', async () => {
-    const { pressButton } = await openOrderWithTimer(17 * 60);
+    await openOrderWithTimer(17 * 60);
 
-    await pressButton('Mark done');
-    await pressButton('Stop and continue');
+    await pressControl('Mark done');
+    await pressControl('Stop and continue');
 
     expect(screen.getByRole('heading', { name: 'Check the times' })).toBeOnTheScreen();
   });

@@ -5,6 +5,7 @@ import { buildOperationInput } from '../../factories/formValues';
 import { startOfficeWithLateTimes } from '../../factories/importedTimes';
 import { signOrder } from '../../factories/signatures';
 import { startOfficePhone, startPhonesWithOrder } from '../../factories/testPhone';
+import { pressControl } from '../../pressControl';
 import { openOrder } from './openOrder';
 
 async function openNewOrder(values: Partial<OrderFormValues> = {}) {
@@ -33,9 +34,9 @@ test('counts the days when the order is overdue', async () => {
 });
 
 test('opens the dialer with the customer’s number', async () => {
-  const { pressButton, services } = await openNewOrder({ customerPhone: '020 7946 0958' });
+  const { services } = await openNewOrder({ customerPhone: '020 7946 0958' });
 
-  await pressButton('Call Miller family');
+  await pressControl('Call Miller family');
 
   expect(services.systemLinks.openedLinks).toEqual([
     { app: 'dialer', phoneNumber: '020 7946 0958' },
@@ -61,9 +62,9 @@ test('says so when the phone has no map app', async () => {
 
 test('shows all lines of long notes after Show more', async () => {
   const notes = 'Sign in at the gate.\n'.repeat(10).trim();
-  const { pressButton } = await openNewOrder({ notes });
+  await openNewOrder({ notes });
 
-  await pressButton('Show more');
+  await pressControl('Show more');
 
   expect(screen.getByText(notes)).not.toHaveProp('numberOfLines', 3);
 });
@@ -126,9 +127,9 @@ test('shows the sixth material after Show all', async () => {
   await employee.addEntry(orderId, {
     materials: names.map(name => ({ name, quantity: 1, unit: '' })),
   });
-  const { pressButton } = await openOrder(employee);
+  await openOrder(employee);
 
-  await pressButton('Show all 6');
+  await pressControl('Show all 6');
 
   expect(screen.getByText('Silicone')).toBeOnTheScreen();
 });

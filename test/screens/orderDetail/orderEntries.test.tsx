@@ -5,6 +5,7 @@ import { buildOperationInput } from '../../factories/formValues';
 import { startOfficeWithLateTimes, startOfficeWithOverlap } from '../../factories/importedTimes';
 import { startOfficeWithAdjustment } from '../../factories/partlyInvoicedOrder';
 import { startOfficePhone, startPhonesWithOrder } from '../../factories/testPhone';
+import { pressControl } from '../../pressControl';
 import { advanceTimers, renderApp } from '../../renderApp';
 import { getButton, openOrder } from './openOrder';
 
@@ -105,27 +106,27 @@ test('flags both entries of an overlap', async () => {
 });
 
 test('opens the editor when an entry is pressed', async () => {
-  const { pressButton } = await openOrderWithEntry();
+  await openOrderWithEntry();
 
-  await pressButton(ENTRY_LABEL_PATTERN);
+  await pressControl(ENTRY_LABEL_PATTERN);
 
   expect(screen.getByRole('heading', { name: 'Edit entry' })).toBeOnTheScreen();
 });
 
 test('deletes an entry after the user confirms', async () => {
-  const { pressButton } = await openOrderWithEntry();
+  await openOrderWithEntry();
   await requestEntryDeletion();
 
-  await pressButton('Delete entry');
+  await pressControl('Delete entry');
 
   expect(screen.getByText('No time recorded')).toBeOnTheScreen();
 });
 
 test('keeps an entry when the user cancels its deletion', async () => {
-  const { pressButton } = await openOrderWithEntry();
+  await openOrderWithEntry();
   await requestEntryDeletion();
 
-  await pressButton('Cancel');
+  await pressControl('Cancel');
 
   expect(getButton(ENTRY_LABEL_PATTERN)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { startPhonesWithOrder } from '../../factories/testPhone';
+import { pressControl } from '../../pressControl';
 import { advanceTimers, restartApp } from '../../renderApp';
 import { returnToForeground } from '../../returnToForeground';
 import { countRenderedElements } from './countRenderedElements';
@@ -34,8 +35,8 @@ test('marks the operation whose timer runs', async () => {
 });
 
 test('renders only the elapsed time when a second passes on a tab', async () => {
-  const { pressButton, services } = await openOrderWithTimer();
-  await pressButton('Back');
+  const { services } = await openOrderWithTimer();
+  await pressControl('Back');
 
   const renderCount = await countRenderedElements(() => advanceOneSecond(services));
 
@@ -77,9 +78,9 @@ test('shows 0:00:00 when the clock was set back to before the start', async () =
 });
 
 test('stands still and says Paused during a pause', async () => {
-  const { pressButton, services } = await openOrderWithTimer();
+  const { services } = await openOrderWithTimer();
 
-  await pressButton('Pause timer');
+  await pressControl('Pause timer');
   services.clock.advanceMinutes(20);
   await advanceTimers(1_000);
 
@@ -91,100 +92,110 @@ test.each([
   { name: 'the bar', label: 'Resume timer' },
   { name: 'the operation', label: 'Continue Tiling' },
 ])('saves the pause as the break when resumed from $name', async ({ label }) => {
-  const { pressButton, services, getOrder, orderId } = await openOrderWithTimer();
-  await pressButton('Pause timer');
+  const { services, getOrder, orderId } = await openOrderWithTimer();
+  await pressControl('Pause timer');
   services.clock.advanceMinutes(20);
 
-  await pressButton(label);
+  await pressControl(label);
   services.clock.advanceMinutes(40);
-  await pressButton('Stop timer');
+  await pressControl('Stop timer');
 
   expect(getOrder(orderId).entries).toMatchObject([{ breakMin: 20, durationMin: 100 }]);
 });
 
 test('says what was saved when Resume ends a pause of more than 4 hours', async () => {
-  const { pressButton, services } = await openOrderWithTimer();
-  await pressButton('Pause timer');
+  const { services } = await openOrderWithTimer();
+  await pressControl('Pause timer');
   services.clock.advanceMinutes(241);
 
-  await pressButton('Resume timer');
+  await pressControl('Resume timer');
 
   expect(screen.getByText('Saved 1:00 h for Tiling')).toBeOnTheScreen();
   expect(screen.getByRole('timer')).toHaveTextContent('0:00:00');
 });
 
 test('says what was saved, and disappears, after Stop', async () => {
-  const { pressButton } = await openOrderWithTimer();
+  await openOrderWithTimer();
 
-  await pressButton('Stop timer');
+  await pressControl('Stop timer');
 
   expect(screen.getByText('Saved 1:00 h for Tiling')).toBeOnTheScreen();
   expect(queryButton('Stop timer')).toBeNull();
 });
 
 test('opens the saved entry from the snackbar', async () => {
-  const { pressButton } = await openOrderWithTimer();
-  await pressButton('Stop timer');
+  await openOrderWithTimer();
+  await pressControl('Stop timer');
 
-  await pressButton('Add note or materials');
+  await pressControl('Add note or materials');
+
+  expect(getButton('End, 09:00')).toBeOnTheScreen();
+});
+
+test('opens the saved entry from the snackbar while another form is open', async () => {
+  await openOrderWithTimer();
+  await pressControl('Stop timer');
+  await pressControl('Add entry');
+
+  await pressControl('Add note or materials');
 
   expect(getButton('End, 09:00')).toBeOnTheScreen();
 });
 
 test('opens the review when Stop comes after less than a minute', async () => {
-  const { pressButton } = await openOrderWithTimer(0.5);
+  await openOrderWithTimer(0.5);
 
-  await pressButton('Stop timer');
+  await pressControl('Stop timer');
 
   expect(screen.getByRole('heading', { name: 'Check the times' })).toBeOnTheScreen();
 });
 
 test('keeps the timer and shows an error when Stop cannot be written', async () => {
-  const { pressButton, services, getData } = await openOrderWithTimer();
+  const { services, getData } = await openOrderWithTimer();
   services.keyValueStore.failNextWrite();
 
-  await pressButton('Stop timer');
+  await pressControl('Stop timer');
 
   expect(screen.getByText('That did not work')).toBeOnTheScreen();
   expect(getData().timer).not.toBeNull();
 });
 
 test('opens its order when it is pressed on a tab', async () => {
-  const { pressButton } = await openOrderWithTimer();
-  await pressButton('Back');
+  await openOrderWithTimer();
+  await pressControl('Back');
 
-  await pressButton('Show the timer’s order WO-0001');
+  await pressControl('Show the timer’s order WO-0001');
 
   expect(screen.getByRole('heading', { name: 'WO-0001' })).toBeOnTheScreen();
 });
 
 describe('a second timer', () => {
   test('saves the first and starts after the user confirms', async () => {
-    const { pressButton, getOrder, orderId } = await openOrderWithTimer();
+    const { getOrder, orderId } = await openOrderWithTimer();
 
-    await pressButton('Start timer for Fit fixtures');
-    await pressButton('Stop and switch');
+    await pressControl('Start timer for Fit fixtures');
+    await pressControl('Stop and switch');
 
     expect(getOrder(orderId).entries).toMatchObject([{ durationMin: 60 }]);
     expect(screen.getByRole('img', { name: 'Timer running for Fit fixtures' })).toBeOnTheScreen();
   });
 
   test('leaves the first running when the user cancels', async () => {
-    const { pressButton } = await openOrderWithTimer();
+    await openOrderWithTimer();
 
-    await pressButton('Start timer for Fit fixtures');
-    await pressButton('Cancel');
+    await pressControl('Start timer for Fit fixtures');
+    await pressControl('Cancel');
 
     expect(screen.getByRole('img', { name: 'Timer running for Tiling' })).toBeOnTheScreen();
   });
 
   test('starts after the first was discarded in the review', async () => {
-    const { pressButton } = await openOrderWithTimer(0.5);
-    await pressButton('Start timer for Fit fixtures');
-    await pressButton('Stop and switch');
+    await openOrderWithTimer(0.5);
+    await pressControl('Start timer for Fit fixtures');
+    await pressControl('Stop and switch');
 
-    await pressButton('Discard');
-    await pressButton('Discard time');
+    await pressControl('Discard');
+    await pressControl('Discard time');
 
     expect(screen.getByRole('img', { name: 'Timer running for Fit fixtures' })).toBeOnTheScreen();
   });
@@ -208,11 +219,11 @@ describe('a double tap', () => {
   });
 
   test('on Pause does not resume', async () => {
-    const { pressButton, services } = await openOrderWithTimer();
-    await pressButton('Pause timer');
+    const { services } = await openOrderWithTimer();
+    await pressControl('Pause timer');
     services.clock.advanceMinutes(0.2 / 60);
 
-    await pressButton('Resume timer');
+    await pressControl('Resume timer');
 
     expect(screen.getByText('Paused')).toBeOnTheScreen();
   });

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildOperationInput } from '../../factories/formValues';
-import { startOfficePhone, type TestPhone } from '../../factories/testPhone';
+import { startOfficePhone, startPhonesWithOrder, type TestPhone } from '../../factories/testPhone';
 import { pickDate } from '../../pickers';
-import { pressControl } from '../../pressControl';
+import { chooseFromMenu, pressControl } from '../../pressControl';
 import { restartApp } from '../../renderApp';
+import { openOrder } from '../orderDetail/openOrder';
 
 async function openNewOrder(office: TestPhone) {
   const app = await restartApp(office);
@@ -11,16 +12,15 @@ async function openNewOrder(office: TestPhone) {
   return app;
 }
 
-async function openFromFooter(office: TestPhone, action: RegExp) {
-  const app = await restartApp(office);
-  await pressControl(/Miller family/);
+async function openFromFooter(office: TestPhone, action: string) {
+  const app = await openOrder(office);
   await pressControl(action);
   return app;
 }
 
-async function openFromMenu(office: TestPhone, action: RegExp) {
-  const app = await openFromFooter(office, /^More actions/);
-  await pressControl(action);
+async function openFromMenu(office: TestPhone, action: string) {
+  const app = await openOrder(office);
+  await chooseFromMenu(action);
   return app;
 }
 
@@ -80,7 +80,7 @@ test('asks before a changed order is closed', async () => {
 test('saves the new sequence after an operation is moved up', async () => {
   const office = await startOfficePhone();
   const orderId = await office.createOrder();
-  const app = await openFromFooter(office, /^Edit/);
+  const app = await openFromFooter(office, 'Edit');
   await pressControl('Move Fit fixtures up');
   await pressControl('Save order');
   expect(listOperationNames(app, orderId)).toEqual(['Strip out', 'Fit fixtures', 'Tiling']);
@@ -89,7 +89,7 @@ test('saves the new sequence after an operation is moved up', async () => {
 test('deletes an operation that has no entries', async () => {
   const office = await startOfficePhone();
   const orderId = await office.createOrder();
-  const app = await openFromFooter(office, /^Edit/);
+  const app = await openFromFooter(office, 'Edit');
   await pressControl(/^Tiling/);
   await pressControl('Delete');
   await pressControl('Save order');
@@ -99,7 +99,7 @@ test('deletes an operation that has no entries', async () => {
 test('blocks deleting an operation that has entries', async () => {
   const office = await startOfficePhone();
   await office.addEntry(await office.createOrder());
-  await openFromMenu(office, /^Edit/);
+  await openFromMenu(office, 'Edit');
   await pressControl(/^Tiling/);
   await pressControl('Delete');
   expect(screen.getByText('“Tiling” has recorded time and cannot be deleted')).toBeOnTheScreen();
@@ -108,7 +108,7 @@ test('blocks deleting an operation that has entries', async () => {
 test('refuses a 51st operation', async () => {
   const office = await startOfficePhone();
   await office.createOrder({ operations: Array.from({ length: 50 }, () => buildOperationInput()) });
-  const { user } = await openFromFooter(office, /^Edit/);
+  const { user } = await openFromFooter(office, 'Edit');
   await user.press(screen.getByText('Add operation'));
   expect(screen.getByText('An order holds up to 50 operations')).toBeOnTheScreen();
 });
@@ -117,7 +117,7 @@ test('duplicates an order with new operation ids and no entries', async () => {
   const office = await startOfficePhone();
   const orderId = await office.createOrder();
   await office.addEntry(orderId);
-  const { getData } = await openFromMenu(office, /^Duplicate/);
+  const { getData } = await openFromMenu(office, 'Duplicate');
   await pressControl('Save order');
 
   expect(getData().orders[1]).toMatchObject({
@@ -131,4 +131,16 @@ test('duplicates an order with new operation ids and no entries', async () => {
     },
     entries: [],
   });
+});
+
+test('leads to Hand out after an order in progress is changed', async () => {
+  const { office, orderId } = await startPhonesWithOrder();
+  await office.addEntry(orderId);
+  const { user } = await openFromMenu(office, 'Edit');
+  await user.paste(screen.getByLabelText('Title'), 'Guest bathroom');
+  await pressControl('Save order');
+
+  await pressControl('Hand out again');
+
+  expect(screen.getByRole('heading', { name: 'Hand out' })).toBeOnTheScreen();
 });
