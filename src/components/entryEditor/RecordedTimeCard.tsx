@@ -36,7 +36,7 @@ export function RecordedTimeCard({ control, original }: RecordedTimeCardProps) {
   return (
     <SummaryCard
       caption={t('entryEditor.recordedTime')}
-      value={times.ok ? formatMinutes(calculateDurationMinutes(times.value)) : '–:––'}
+      value={formatMinutes(times.ok ? calculateDurationMinutes(times.value) : 0)}
       unit={t('common.hourUnit')}
       detail={times.ok ? describeRounding(times.value) : undefined}
     />

@@ -44,7 +44,12 @@ export function ScreenHeader({ title, subtitle, leading, action, isInverse }: Sc
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" numberOfLines={1}>
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.subtitle}
+          >
             {subtitle}
           </Text>
         )}
@@ -70,5 +75,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
   },
   title: { flex: 1 },
+  subtitle: { marginBottom: spacing.xs },
   largeTitle: { flexGrow: 1, flexShrink: 1 },
 });
