@@ -24,13 +24,15 @@ export function compareOrders(
   { order: left }: OrderAggregate,
   { order: right }: OrderAggregate,
 ): number {
-  const rankDifference = STATUS_RANKS[left.status] - STATUS_RANKS[right.status];
+  const rank = STATUS_RANKS[left.status];
+  const rankDifference = left.status === right.status ? 0 : rank - STATUS_RANKS[right.status];
   if (rankDifference !== 0) {
     return rankDifference;
   }
-  const dueDateOrder = isOpenStatus(left.status)
-    ? compareStrings(left.dueDate ?? NO_DUE_DATE, right.dueDate ?? NO_DUE_DATE)
-    : 0;
+  const dueDateOrder =
+    rank === OPEN_RANK
+      ? compareStrings(left.dueDate ?? NO_DUE_DATE, right.dueDate ?? NO_DUE_DATE)
+      : 0;
   return (
     dueDateOrder ||
     compareStrings(right.createdAt, left.createdAt) ||
