@@ -29,6 +29,13 @@ test('links every native package except ML Kit on iOS', () => {
   expect(listLinkedPackages('ios')).toEqual(nativePackages.filter(name => name !== ML_KIT_PACKAGE));
 });
 
+test('links the PDF library through the package that keeps documents out of logcat', () => {
+  expect(config.dependencies['react-native-html-to-pdf']?.platforms.android).toMatchObject({
+    packageInstance: 'new RedactedPdfPackage()',
+    libraryName: 'HtmlToPdfSpec',
+  });
+});
+
 test('finds the Android application id', () => {
   expect(config.project.android.applicationId).toBe('app.craftslip');
 });
