@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { type ConfirmOptions, type Feedback, FeedbackContext } from '../../hooks/useFeedback';
 import { describeError } from '../../i18n/describeError';
 import type { AppError } from '../../types/result';
+import { announceText } from '../ui/announceText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { BottomSheet } from '../ui/sheets/BottomSheet';
@@ -34,7 +34,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
           setSnackbar(null);
           action?.onPress();
         }
-        AccessibilityInfo.announceForAccessibility(message);
+        announceText(message);
         setSnackbar({ message, action: action && { ...action, onPress: handleActionPress } });
       },
       showError: setError,

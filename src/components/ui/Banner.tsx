@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../../theme/colors';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
+import { announceText } from './announceText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -25,12 +27,24 @@ interface BannerProps {
 export function Banner({ message, title, tone = 'neutral', icon, action }: BannerProps) {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
+  const isError = tone === 'error';
+
+  // iOS has no live regions, and speaks nothing for the role `alert`.
+  useEffect(() => {
+    if (isError) {
+      announceText(title ? `${title}. ${message}` : message);
+    }
+  }, [isError, title, message]);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
       <View style={styles.content}>
-        <View accessible role={tone === 'error' ? 'alert' : undefined} aria-live="polite">
+        <View
+          accessible
+          role={isError ? 'alert' : undefined}
+          aria-live={isError ? 'off' : 'polite'}
+        >
           {title ? (
             <Text variant="rowTitle" color={foreground}>
               {title}

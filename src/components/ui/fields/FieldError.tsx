@@ -1,9 +1,10 @@
 import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../../i18n/describeError';
 import { errors } from '../../../i18n/en/errors';
 import type { ErrorCode } from '../../../types/result';
+import { announceText } from '../announceText';
 import { Icon } from '../Icon';
 import { FieldScrollerContext } from '../layout/FormScrollView';
 import { Text } from '../Text';
@@ -26,7 +27,7 @@ export function FieldError({ error }: { error: FieldErrorValue }) {
   // Each submit creates a new `error` object, so a repeated error is revealed again.
   useEffect(() => {
     if (viewRef.current) {
-      AccessibilityInfo.announceForAccessibility(text);
+      announceText(text);
       scroller?.revealField(viewRef.current);
     }
   }, [error, text, scroller]);
