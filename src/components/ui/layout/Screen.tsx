@@ -1,14 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  StatusBar,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { StatusBar, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../../theme/metrics';
 import { useColors } from '../../../theme/useColors';
@@ -16,6 +9,7 @@ import { FAB_CLEARANCE } from '../Fab';
 import { useOpenSheetIds } from '../sheets/SheetHost';
 import { Snackbar } from '../Snackbar';
 import { FormScrollView } from './FormScrollView';
+import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { ScreenHeader } from './ScreenHeader';
 
 interface ScreenProps {
@@ -64,10 +58,8 @@ export function Screen({
   const footerFill = { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
-    // The keyboard covers the bottom inset, so the offset keeps it from being added twice.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+    <KeyboardAvoidingArea
+      bottomInset={bottomInset}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       {backdrop && isFocused && <StatusBar barStyle="light-content" />}
@@ -111,7 +103,7 @@ export function Screen({
         )}
         <View style={[{ height: bottomInset }, Boolean(footer) && !isFooterPlain && footerFill]} />
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 }
 

@@ -11,6 +11,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useRequiredContext } from '../../../hooks/useRequiredContext';
+import { SheetExitProvider } from './SheetExitProvider';
 
 const OpenSheetIdsContext = createContext<string[]>([]);
 const SetOpenSheetIdsContext = createContext<Dispatch<SetStateAction<string[]>> | null>(null);
@@ -40,11 +41,13 @@ export function SheetHost({ children }: { children: ReactNode }) {
   return (
     <SetOpenSheetIdsContext value={setOpenSheetIds}>
       <OpenSheetIdsContext value={openSheetIds}>
-        <Portal.Host>
-          <View aria-hidden={openSheetIds.length > 0} collapsable={false} style={styles.content}>
-            {children}
-          </View>
-        </Portal.Host>
+        <SheetExitProvider>
+          <Portal.Host>
+            <View aria-hidden={openSheetIds.length > 0} collapsable={false} style={styles.content}>
+              {children}
+            </View>
+          </Portal.Host>
+        </SheetExitProvider>
       </OpenSheetIdsContext>
     </SetOpenSheetIdsContext>
   );

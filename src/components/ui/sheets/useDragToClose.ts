@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { Animated, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { ANIMATION_DURATION_MS } from '../../../theme/metrics';
 
 const CLOSE_DISTANCE = 72;
 
@@ -12,15 +13,24 @@ export function useDragToClose(onClose: () => void) {
     return Math.max(event.nativeEvent.pageY - startY.current, 0);
   }
 
+  // `onClose` can leave the sheet open, to ask about unsaved changes.
+  function returnToStart() {
+    Animated.timing(dragOffset, {
+      toValue: 0,
+      duration: ANIMATION_DURATION_MS,
+      useNativeDriver: false,
+    }).start();
+  }
+
   const dragHandlers: ViewProps = {
     onStartShouldSetResponder: () => true,
     onResponderGrant: event => {
       startY.current = event.nativeEvent.pageY;
     },
     onResponderMove: event => dragOffset.setValue(getDistance(event)),
-    onResponderTerminate: () => dragOffset.setValue(0),
+    onResponderTerminate: returnToStart,
     onResponderRelease: event => {
-      dragOffset.setValue(0);
+      returnToStart();
       if (getDistance(event) > CLOSE_DISTANCE) {
         onClose();
       }
