@@ -24,7 +24,12 @@ export function RootNavigator({ hasProfile }: { hasProfile: boolean }) {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+        // From iOS 26, any swipe to the right would go back, also the one that closes a swiped row.
+        fullScreenGestureEnabled: false,
+      }}
     >
       {hasProfile ? (
         <>
