@@ -42,6 +42,7 @@ function TabBarItem({ label, icon, role, isSelected, onPress }: TabBarItemProps)
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
+        style={styles.label}
       >
         {label}
       </Text>
@@ -124,10 +125,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 3,
   },
+  label: { letterSpacing: -0.25 },
   scanButton: {
     width: sizes.fab,
     height: sizes.fab,
-    marginHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

@@ -23,7 +23,7 @@ export const privacy: typeof english = {
     },
     deletion: {
       title: 'Löschen',
-      text: '„Alle Daten löschen“ in den Einstellungen entfernt alles von diesem Handy. Gesendete E-Mails und gespeicherte Exporte bleiben erhalten.',
+      text: '„Alle Daten löschen“ in den Optionen entfernt alles von diesem Handy. Gesendete E-Mails und gespeicherte Exporte bleiben erhalten.',
     },
   },
   licenses: {

@@ -20,7 +20,7 @@ export const scan: typeof english = {
     denied: {
       title: 'Kein Zugriff auf die Kamera',
       message:
-        'Zum Lesen eines Codes braucht Craftslip die Kamera. Erlauben Sie sie in den Einstellungen, oder importieren Sie eine Datei.',
+        'Zum Lesen eines Codes braucht Craftslip die Kamera. Erlauben Sie sie in den Einstellungen des Handys, oder importieren Sie eine Datei.',
     },
     unavailable: {
       title: 'Keine Kamera verfügbar',

@@ -1,7 +1,7 @@
 import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
-  title: 'Einstellungen',
+  title: 'Optionen',
   sections: {
     profile: 'Profil',
     timeRecording: 'Zeiterfassung',

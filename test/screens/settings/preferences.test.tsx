@@ -188,7 +188,7 @@ describe('a chosen setting', () => {
 
     await app.user.press(screen.getByRole('radio', { name: 'Deutsch' }));
 
-    expect(await screen.findByText('Einstellungen')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Optionen' })).toBeOnTheScreen();
   });
 });
 
