@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatMinutes } from '../domain/time/durationText';
 import type { ResumeOutcome } from '../domain/timer/timerActions';
 import { selectTimer } from '../store/selectors';
 import {
@@ -14,6 +13,7 @@ import type { Result } from '../types/result';
 import type { TimerTarget } from '../types/timer';
 import { useAppStore } from './useAppStore';
 import { useFeedback } from './useFeedback';
+import { useSavedEntrySnackbar } from './useSavedEntrySnackbar';
 
 export interface TimerControls {
   /** Asks to stop a timer on another operation first. Resumes a paused timer on `target`. */
@@ -29,7 +29,8 @@ export interface TimerControls {
 export function useTimerControls(): TimerControls {
   const { t } = useTranslation();
   const { dispatch, getState } = useAppStore();
-  const { requestConfirmation, showError, showSnackbar } = useFeedback();
+  const { requestConfirmation, showError } = useFeedback();
+  const showSavedEntry = useSavedEntrySnackbar();
   const navigation = useNavigation();
 
   return useMemo(() => {
@@ -39,17 +40,7 @@ export function useTimerControls(): TimerControls {
       } else if (result.value?.status === 'needsReview') {
         navigation.navigate('TimerReview', nextTarget && { nextTarget });
       } else if (result.value?.status === 'saved') {
-        const { entry } = result.value;
-        const operation = selectOperationName(getState(), entry);
-        showSnackbar(t('timer.saved', { operation, duration: formatMinutes(entry.durationMin) }), {
-          label: t('timer.addDetails'),
-          onPress: () =>
-            navigation.navigate('EntryEditor', {
-              orderId: entry.orderId,
-              entryId: entry.id,
-              shouldRevealDetails: true,
-            }),
-        });
+        showSavedEntry(result.value.entry);
       }
     }
 
@@ -116,5 +107,5 @@ export function useTimerControls(): TimerControls {
       stop: () => stop(),
       requestStopForOrder,
     };
-  }, [t, dispatch, getState, requestConfirmation, showError, showSnackbar, navigation]);
+  }, [t, dispatch, getState, requestConfirmation, showError, showSavedEntry, navigation]);
 }

@@ -1,38 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOpenSheetIds } from '../components/ui/sheets/SheetHost';
-import { formatMinutes } from '../domain/time/durationText';
-import { useAppSelector, useAppStore } from '../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useFeedback } from '../hooks/useFeedback';
 import { useOnForeground } from '../hooks/useOnForeground';
+import { useSavedEntrySnackbar } from '../hooks/useSavedEntrySnackbar';
 import { selectNotificationDestination } from '../store/notifications/notificationsSlice';
 import { takeNotificationDestination } from '../store/notifications/notificationEvents';
 import { syncNotifications } from '../store/notifications/syncNotifications';
-import { selectOperationName } from '../store/timer/timerSelectors';
-import type { TimeEntry } from '../types/timeEntry';
 import { usePushOrder } from './usePushOrder';
 
 /** Shows what a press on a notification asked for, and re-reads the permission in the foreground. */
 export function NotificationHandler() {
-  const { t } = useTranslation();
-  const { showError, showSnackbar } = useFeedback();
-  const { dispatch, getState } = useAppStore();
+  const { showError } = useFeedback();
+  const showSavedEntry = useSavedEntrySnackbar();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const pushOrder = usePushOrder();
   const waitingDestination = useAppSelector(selectNotificationDestination);
   // An open sheet may hold typed text, and would stay above the next screen.
   const hasOpenSheet = useOpenSheetIds().length > 0;
-
-  function showSavedEntry(entry: TimeEntry) {
-    const { id: entryId, orderId, durationMin } = entry;
-    const operation = selectOperationName(getState(), entry);
-    pushOrder(orderId);
-    showSnackbar(t('timer.saved', { operation, duration: formatMinutes(durationMin) }), {
-      label: t('timer.addDetails'),
-      onPress: () => navigation.navigate('EntryEditor', { orderId, entryId }),
-    });
-  }
 
   useOnForeground(() => dispatch(syncNotifications()));
 
@@ -44,6 +31,7 @@ export function NotificationHandler() {
         pushOrder(destination.orderId);
         break;
       case 'savedEntry':
+        pushOrder(destination.entry.orderId);
         showSavedEntry(destination.entry);
         break;
       case 'reminders':
