@@ -13,7 +13,7 @@ const LAUNCH_ARGUMENTS = [
   '--no-first-run',
 ];
 
-/** A browser has no native animation driver, so this warning says nothing about the app. */
+/** The date and time pickers and Paper's buttons ask for that driver, which every phone has. */
 const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
 
 let browserLaunch: Promise<Browser> | null = null;

@@ -3,7 +3,7 @@ import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { startPhonesWithOrder } from '../../factories/testPhone';
 import { pressControl } from '../../pressControl';
 import { advanceTimers, restartApp } from '../../renderApp';
-import { returnToForeground } from '../../returnToForeground';
+import { setAppState } from '../../setAppState';
 import { countRenderedElements } from './countRenderedElements';
 import { getButton, openOrder, openOrderWithTimer, queryButton } from './openOrder';
 
@@ -57,7 +57,7 @@ test('shows the right time at once after a night in the background', async () =>
   const { services } = await openOrderWithTimer();
   services.clock.setTime('2027-01-14T06:30:00+01:00');
 
-  await returnToForeground();
+  await setAppState('active');
 
   expect(screen.getByRole('timer')).toHaveTextContent('22:30:00');
 });

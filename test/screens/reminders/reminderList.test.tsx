@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addReminder, addReminders } from '../../factories/reminders';
 import { startOfficePhone, type TestPhone } from '../../factories/testPhone';
 import { restartApp } from '../../renderApp';
-import { returnToForeground } from '../../returnToForeground';
+import { setAppState } from '../../setAppState';
 
 const BLOCKED_TEXT = 'Off – notifications blocked';
 
@@ -109,7 +109,7 @@ describe('when notifications are denied', () => {
     const { services } = await openReminders();
 
     services.notificationPermission.setAccess({ permission: 'granted' });
-    await returnToForeground();
+    await setAppState('active');
 
     expect(screen.queryByText(BLOCKED_TEXT)).not.toBeOnTheScreen();
     expect(services.notificationScheduler.scheduledReminders.size).toBe(1);

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import type { FakeCamera } from '../../../dev/fakes/createFakeQrScanner';
 import { readSample } from '../../factories/samples';
 import { startEmployeePhone } from '../../factories/testPhone';
-import { openAppAtScan, setAppState } from './transferApp';
+import { setAppState } from '../../setAppState';
+import { openAppAtScan } from './transferApp';
 
 const WIFI_CODE = 'WIFI:T:WPA;S:Workshop;P:example;;';
 

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type { SourceFile } from '../../../dev/fakes/createFakeFileStore';
 import type { TestPhone } from '../../factories/testPhone';
@@ -55,13 +54,4 @@ export function toFile(text: string, name = 'attachment.whorder'): SourceFile {
 /** Jest draws no pixels, so this reads what the QR library was given to encode. */
 export function getShownCodeText(): string {
   return screen.UNSAFE_getByType(QRCode).props.value;
-}
-
-/** React Native's mock of `AppState` records listeners, but never calls or removes them. */
-export async function setAppState(state: AppStateStatus): Promise<void> {
-  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  const listeners = calls.filter(
-    (_, index) => results[index]?.value.remove.mock.calls.length === 0,
-  );
-  await act(async () => listeners.forEach(([, listener]) => listener(state)));
 }
