@@ -36,11 +36,11 @@ export function describeFilters(
 }
 
 /** Returns a name such as `hours-WO-0012-Alex-2027-01-11-2027-01-17.csv`. */
-export function buildTableFileName(
-  table: 'hours' | 'materials',
+export function buildReportFileName(
+  kind: 'hours' | 'materials' | 'timesheet',
   { filter, order, range }: ReportSelection,
   t: Translator,
 ): string {
-  const parts = [t(`report.fileNames.${table}`), order?.number ?? '', filter.employeeName ?? ''];
-  return buildFileName([...parts, ...listDates(range)], 'csv');
+  const parts = [t(`report.fileNames.${kind}`), order?.number ?? '', filter.employeeName ?? ''];
+  return buildFileName([...parts, ...listDates(range)], kind === 'timesheet' ? 'pdf' : 'csv');
 }

@@ -77,7 +77,10 @@ export function HoursScreen({ route, navigation }: BottomTabScreenProps<TabParam
         // Another order or employee starts at the top.
         key={`${filter.orderId}/${filter.employeeName}`}
         sections={sections}
-        emptyState={<NoMatchingHours selection={selection} />}
+        // The order's card already says that the filters hide its entries.
+        emptyState={
+          selectedOrder?.entries.length ? null : <NoMatchingHours selection={selection} />
+        }
         header={
           <>
             <HoursFilterChips selection={selection} onOpenPicker={setOpenPicker} />

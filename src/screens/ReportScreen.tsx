@@ -1,9 +1,8 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useMemo, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
-import { RecipientField } from '../components/sendTimes/RecipientField';
+import { AttachmentList } from '../components/mail/AttachmentList';
+import { RecipientField } from '../components/mail/RecipientField';
+import { useRecipientForm } from '../components/mail/useRecipientForm';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Screen } from '../components/ui/layout/Screen';
@@ -16,8 +15,7 @@ import { Text } from '../components/ui/Text';
 import { LIMITS } from '../constants/limits';
 import { toHundredthsOfHours } from '../documents/decimalHours';
 import { buildReportMail } from '../documents/reportMail';
-import { buildTableFileName, describeFilters } from '../documents/reportSelection';
-import { optionalEmailSchema } from '../domain/profile/profileSchemas';
+import { buildReportFileName, describeFilters } from '../documents/reportSelection';
 import { formatMinutes } from '../domain/time/durationText';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useFormatters } from '../hooks/useFormatters';
@@ -25,15 +23,8 @@ import { useLocale } from '../hooks/useLocale';
 import { useRunAction } from '../hooks/useRunAction';
 import { selectHoursBook } from '../store/hours/hoursSelectors';
 import { sendReport } from '../store/hours/sendReport';
-import { selectOrderById, selectProfile } from '../store/selectors';
+import { selectOrderById } from '../store/selectors';
 import type { RootScreenProps } from '../types/navigation';
-
-const recipientFormSchema = v.object({ recipient: optionalEmailSchema });
-
-const TABLE_APPEARANCES = {
-  hours: { icon: 'table', tone: 'success' },
-  materials: { icon: 'package-variant-closed', tone: 'warning' },
-} as const;
 
 export function ReportScreen({ route }: RootScreenProps<'Report'>) {
   const { filter } = route.params;
@@ -46,19 +37,16 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>) {
   const aggregate = useAppSelector(state =>
     filter.orderId === null ? undefined : selectOrderById(state, filter.orderId),
   );
-  const reportEmail = useAppSelector(state => selectProfile(state)?.reportEmail);
   const report = useMemo(
     () => buildReportMail({ filter, book, aggregate }, { t, language }),
     [filter, book, aggregate, t, language],
   );
-  const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(recipientFormSchema),
-    defaultValues: { recipient: reportEmail ?? null },
-  });
+  const { control, handleSubmit } = useRecipientForm();
   const [includesNotes, setIncludesNotes] = useState(true);
   const [includesPdf, setIncludesPdf] = useState(false);
   const { selection } = report;
   const fitsPdf = book.entryCount <= LIMITS.maxPdfEntryCount;
+  const attachmentKinds = includesPdf ? [...report.tables, 'timesheet' as const] : report.tables;
   const decimalHours = formatNumber(toHundredthsOfHours(book.minutes) / 100, 2);
   const entryCountText = t('common.entryCount', { count: book.entryCount });
 
@@ -83,7 +71,7 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>) {
         unit={`${t('common.hourUnit')} (${decimalHours})`}
         detail={describeFilters(selection, t)}
       />
-      <RecipientField control={control} />
+      <RecipientField control={control} placeholder={t('report.recipientPlaceholder')} />
       <RowGroup>
         <SwitchRow
           label={t('report.includeNotes')}
@@ -103,16 +91,12 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>) {
         )}
       </RowGroup>
       <SectionHeader title={t('report.attachments')} />
-      <RowGroup>
-        {report.tables.map(table => (
-          <ListRow
-            key={table}
-            {...TABLE_APPEARANCES[table]}
-            title={buildTableFileName(table, selection, t)}
-            subtitle={t(`report.attachmentKinds.${table}`)}
-          />
-        ))}
-      </RowGroup>
+      <AttachmentList
+        attachments={attachmentKinds.map(kind => ({
+          kind,
+          name: buildReportFileName(kind, selection, t),
+        }))}
+      />
       <SectionHeader title={t('report.preview')} />
       <Card>
         <Text>{report.body}</Text>

@@ -1,5 +1,8 @@
+import { LIMITS } from '../../src/constants/limits';
 import { addDays } from '../../src/domain/time/calendar';
 import type { BrowserPhone } from '../browser/harness/openPhone';
+import { pressButtons } from '../browser/harness/pressButtons';
+import { startOfficeWithEntryCount } from '../factories/manyEntries';
 import { startOfficeWithAdjustment } from '../factories/partlyInvoicedOrder';
 import { startOfficePhone, startPhonesWithOrder } from '../factories/testPhone';
 import { defineScenario } from './harness/defineScenario';
@@ -32,14 +35,10 @@ function openTab({ page, t }: BrowserPhone) {
   return page.getByRole('tab', { name: t('common.tabs.hours') }).click();
 }
 
-function pressButton({ page }: BrowserPhone, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function openPeriodSheet(phone: BrowserPhone) {
   const { t } = phone;
   await openTab(phone);
-  await pressButton(phone, t('hours.period.chipLabel', { period: t('hours.period.week') }));
+  await pressButtons(phone, t('hours.period.chipLabel', { period: t('hours.period.week') }));
 }
 
 async function choosePeriod(phone: BrowserPhone, kind: 'month' | 'custom' | 'allTime') {
@@ -49,7 +48,7 @@ async function choosePeriod(phone: BrowserPhone, kind: 'month' | 'custom' | 'all
 
 async function chooseOrder(phone: BrowserPhone, title: string) {
   await openTab(phone);
-  await pressButton(phone, phone.t('hours.allOrders'));
+  await pressButtons(phone, phone.t('hours.allOrders'));
   await phone.page.getByRole('radio', { name: title }).click();
 }
 
@@ -64,7 +63,7 @@ defineScenario('week', DEMO, openTab);
 
 defineScenario('empty-week', DEMO, async phone => {
   await openTab(phone);
-  await pressButton(phone, phone.t('hours.next.week'));
+  await pressButtons(phone, phone.t('hours.next.week'));
 });
 
 defineScenario('period-sheet', DEMO, openPeriodSheet);
@@ -85,7 +84,7 @@ defineScenario('date-range-picker', DEMO, phone => choosePeriod(phone, 'custom')
 
 defineScenario('order-sheet', DEMO, async phone => {
   await openTab(phone);
-  await pressButton(phone, phone.t('hours.allOrders'));
+  await pressButtons(phone, phone.t('hours.allOrders'));
 });
 
 defineScenario('totals', DEMO, async phone => {
@@ -102,7 +101,7 @@ defineScenario('order-totals', ADJUSTED, async phone => {
 
 defineScenario('negative-adjustment', ADJUSTED, async phone => {
   await openTab(phone);
-  await pressButton(phone, phone.t('hours.notInvoiced'));
+  await pressButtons(phone, phone.t('hours.notInvoiced'));
 });
 
 defineScenario('overlap', { data: createOverlapData }, async phone => {
@@ -112,11 +111,28 @@ defineScenario('overlap', { data: createOverlapData }, async phone => {
 
 defineScenario('report', DEMO, async phone => {
   await openTab(phone);
-  await pressButton(phone, phone.t('hours.sendReport'));
+  await pressButtons(phone, phone.t('hours.sendReport'));
 });
+
+defineScenario('report-with-pdf', DEMO, async phone => {
+  const { page, t } = phone;
+  await openTab(phone);
+  await pressButtons(phone, t('hours.sendReport'));
+  await page.getByRole('switch', { name: t('report.attachPdf') }).click();
+  await page.getByText(t('sendTimes.attachments.timesheet')).scrollIntoViewIfNeeded();
+});
+
+defineScenario(
+  'report-too-long-for-pdf',
+  { data: async () => (await startOfficeWithEntryCount(LIMITS.maxPdfEntryCount + 1)).getData() },
+  async phone => {
+    await openTab(phone);
+    await pressButtons(phone, phone.t('hours.sendReport'));
+  },
+);
 
 defineScenario('order-report-text', ADJUSTED, async phone => {
   await chooseOrder(phone, 'Bathroom renovation');
-  await pressButton(phone, phone.t('hours.sendReport'));
+  await pressButtons(phone, phone.t('hours.sendReport'));
   await phone.page.getByText(phone.t('hours.totals.operations')).scrollIntoViewIfNeeded();
 });

@@ -1,25 +1,10 @@
 import { Component, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Logger } from '../../services/Logger';
-import { ErrorState } from './ErrorState';
-import { StartupPage } from './StartupPage';
+import { UnexpectedErrorPage } from './UnexpectedErrorPage';
 
 interface ErrorBoundaryProps {
   logger: Logger;
   children: ReactNode;
-}
-
-function UnexpectedErrorPage({ onRetry }: { onRetry(): void }) {
-  const { t } = useTranslation();
-  return (
-    <StartupPage>
-      <ErrorState
-        title={t('startup.unexpectedError.title')}
-        message={t('startup.unexpectedError.message')}
-        onRetry={onRetry}
-      />
-    </StartupPage>
-  );
 }
 
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../ui/Icon';
 import { EmptyState } from './EmptyState';
@@ -7,6 +8,8 @@ interface ErrorStateProps {
   message?: string;
   icon?: IconName;
   onRetry?(): unknown;
+  /** Further buttons. */
+  children?: ReactNode;
 }
 
 export function ErrorState({
@@ -14,6 +17,7 @@ export function ErrorState({
   message,
   icon = 'alert-circle-outline',
   onRetry,
+  children,
 }: ErrorStateProps) {
   const { t } = useTranslation();
   return (
@@ -23,6 +27,8 @@ export function ErrorState({
       title={title}
       message={message}
       action={onRetry && { label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
-    />
+    >
+      {children}
+    </EmptyState>
   );
 }

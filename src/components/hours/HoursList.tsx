@@ -15,7 +15,7 @@ export interface HoursSection {
 interface HoursListProps {
   sections: readonly HoursSection[];
   header: ReactNode;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
 }
 
 export function HoursList({ sections, header, emptyState }: HoursListProps) {

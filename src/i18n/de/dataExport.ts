@@ -32,24 +32,24 @@ export const dataExport: typeof english = {
     savedWithoutTimer: 'Export gespeichert. Die laufende Stoppuhr ist nicht enthalten',
   },
   restore: {
-    title: 'Aus Export wiederherstellen',
+    title: 'Export einspielen',
     subtitle: 'Auf ein neues Handy umziehen',
     checking: { title: 'Export wird geprüft', message: 'Erst Ihre Bestätigung ändert etwas.' },
     writing: {
-      title: 'Daten werden wiederhergestellt',
+      title: 'Daten werden eingespielt',
       message: 'Lassen Sie Craftslip bis zum Ende geöffnet.',
     },
     refusal: {
-      title: 'Diese Datei lässt sich nicht wiederherstellen',
+      title: 'Diese Datei lässt sich nicht einspielen',
       message: 'Auf diesem Handy wurde nichts geändert.',
       damagedValue: 'Der Export enthält einen beschädigten Wert',
       recoveryMessage:
         'Wenn Sie keine andere Kopie haben, können Sie die beschädigten Datensätze auslassen.',
       recover: 'Mit dem intakten Rest fortfahren',
-      retry: 'Andere Datei wählen',
+      retry: 'Andere Datei',
     },
-    question: 'Diesen Export wiederherstellen?',
-    confirm: 'Wiederherstellen',
+    question: 'Diesen Export einspielen?',
+    confirm: 'Einspielen',
     replace: 'Ersetzen',
     content: 'In diesem Export',
     replacesTitle: 'Ersetzt alles auf diesem Handy',
@@ -64,8 +64,8 @@ export const dataExport: typeof english = {
     timerKept: 'Die Stoppuhr läuft weiter.',
     timerDiscarded:
       'Die laufende Stoppuhr und ihre Zeit werden verworfen, weil dieser Export keinen offenen Auftrag dafür enthält.',
-    finished_one: '{{count}} Auftrag wiederhergestellt',
-    finished_other: '{{count}} Aufträge wiederhergestellt',
+    finished_one: '{{count}} Auftrag eingespielt',
+    finished_other: '{{count}} Aufträge eingespielt',
   },
   deletion: {
     title: 'Alle Daten löschen',
@@ -76,7 +76,7 @@ export const dataExport: typeof english = {
     timerDiscarded: 'Auch die laufende Stoppuhr und ihre Zeit werden gelöscht.',
     exportFirst: 'Vorher exportieren',
     fieldLabel: 'Zum Bestätigen „{{word}}“ eingeben',
-    confirm: 'Alles löschen',
+    confirm: 'Löschen',
     finished: 'Alle Daten gelöscht',
   },
 };

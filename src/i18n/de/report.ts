@@ -2,6 +2,7 @@ import type { report as english } from '../en/report';
 
 export const report: typeof english = {
   title: 'Bericht senden',
+  recipientPlaceholder: 'E-Mail-Adresse',
   includeNotes: 'Notizen mitsenden',
   includeNotesDetail: 'In der Tabelle und im PDF',
   attachPdf: 'Stundenzettel als PDF',
@@ -9,12 +10,8 @@ export const report: typeof english = {
   pdfUnavailable: 'Zu viele Einträge für ein PDF',
   preview: 'Vorschau',
   attachments: 'Anhänge',
-  attachmentKinds: {
-    hours: 'Tabelle aller Einträge',
-    materials: 'Tabelle des Materials',
-  },
   send: 'E-Mail senden',
-  fileNames: { hours: 'Stunden', materials: 'Material' },
+  fileNames: { hours: 'Stunden', materials: 'Material', timesheet: 'Stundenzettel' },
   mail: {
     heading: 'Stundenbericht {{dates}}',
     customer: 'Kunde: {{name}}',

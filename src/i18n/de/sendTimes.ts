@@ -32,6 +32,7 @@ export const sendTimes: typeof english = {
     text: 'Der Text, der für die Mail selbst zu lang ist',
     hours: 'Tabelle der Stunden',
     materials: 'Tabelle des Materials',
+    timesheet: 'Stundenzettel zum Drucken',
     transfer: 'Das Büro öffnet dies in Craftslip',
   },
   showCode: 'Code zeigen',

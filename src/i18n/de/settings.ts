@@ -44,12 +44,12 @@ export const settings: typeof english = {
     contactHint: 'Anschrift, Telefon und E-Mail in einer Zeile',
   },
   orderNumber: {
-    title: 'Auftragsnummern',
+    title: 'Nummernkreis',
     message:
       'Bestehende Aufträge behalten ihre Nummer. Einmal erhöht, lässt sich die nächste Nummer nicht mehr senken.',
     prefix: 'Präfix',
     nextNumber: 'Nächste Nummer',
-    next: 'Nächste: {{number}}',
+    next: 'Nächster Auftrag: {{number}}',
     preview: 'Nächster Auftrag: {{number}}',
   },
   csvFormat: {

@@ -1,5 +1,6 @@
 export const report = {
   title: 'Send report',
+  recipientPlaceholder: 'E-mail address',
   includeNotes: 'Include notes',
   includeNotesDetail: 'In the table and the PDF',
   attachPdf: 'Attach PDF timesheet',
@@ -7,12 +8,8 @@ export const report = {
   pdfUnavailable: 'Too many entries for a PDF',
   preview: 'Preview',
   attachments: 'Attachments',
-  attachmentKinds: {
-    hours: 'Table of all entries, for spreadsheets',
-    materials: 'Table of all materials',
-  },
   send: 'Send e-mail',
-  fileNames: { hours: 'hours', materials: 'materials' },
+  fileNames: { hours: 'hours', materials: 'materials', timesheet: 'timesheet' },
   mail: {
     heading: 'Hours report {{dates}}',
     customer: 'Customer: {{name}}',

@@ -30,6 +30,7 @@ export const sendTimes = {
     text: 'The text, which is too long for the mail itself',
     hours: 'Table for spreadsheets',
     materials: 'Table of materials',
+    timesheet: 'Timesheet for printing',
     transfer: 'The office opens this in Craftslip',
   },
   showCode: 'Show code',

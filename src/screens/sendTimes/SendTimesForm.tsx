@@ -1,11 +1,9 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
-import { RecipientField } from '../../components/sendTimes/RecipientField';
+import { AttachmentList } from '../../components/mail/AttachmentList';
+import { RecipientField } from '../../components/mail/RecipientField';
+import { useRecipientForm } from '../../components/mail/useRecipientForm';
 import { SendTimesNotices } from '../../components/sendTimes/SendTimesNotices';
-import { TimesAttachmentList } from '../../components/sendTimes/TimesAttachmentList';
 import { TimesMailPreview } from '../../components/sendTimes/TimesMailPreview';
 import { TimesSummaryCard } from '../../components/sendTimes/TimesSummaryCard';
 import { Banner } from '../../components/ui/Banner';
@@ -17,7 +15,6 @@ import { SectionHeader } from '../../components/ui/SectionHeader';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { SwitchRow } from '../../components/ui/Switch';
 import type { TimesFormat } from '../../documents/timesMail';
-import { optionalEmailSchema } from '../../domain/profile/profileSchemas';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useTimesMail } from '../../hooks/useTimesMail';
@@ -29,7 +26,6 @@ import { TimesCodeSheet } from '../modals/sendTimes/TimesCodeSheet';
 import type { TimesDraft } from '../modals/sendTimes/TimesSentSheet';
 
 const FORMATS: TimesFormat[] = ['text', 'table', 'both'];
-const recipientFormSchema = v.object({ recipient: optionalEmailSchema });
 
 interface SendTimesFormProps {
   orders: readonly OrderAggregate[];
@@ -51,10 +47,7 @@ export function SendTimesForm({
   const [includesSent, setIncludesSent] = useState(false);
   const [isCodeVisible, setIsCodeVisible] = useState(false);
   const { context, report, mail } = useTimesMail(orders, profile, { format, includesSent });
-  const { control, handleSubmit } = useForm({
-    defaultValues: { recipient: profile.reportEmail },
-    resolver: valibotResolver(recipientFormSchema),
-  });
+  const { control, handleSubmit } = useRecipientForm();
   const singleOrder = orders.length === 1 ? orders[0] : undefined;
 
   const sendMail = handleSubmit(async ({ recipient }) => {
@@ -94,7 +87,7 @@ export function SendTimesForm({
         value={format}
         onChange={setFormat}
       />
-      <RecipientField control={control} />
+      <RecipientField control={control} placeholder={t('sendTimes.recipientPlaceholder')} />
       {report.hasOptionalEntries && (
         <RowGroup>
           <SwitchRow
@@ -106,7 +99,7 @@ export function SendTimesForm({
       )}
       <SectionHeader title={t('sendTimes.preview')} />
       <TimesMailPreview report={report} format={format} context={context} />
-      {mail.ok && <TimesAttachmentList attachments={mail.value.attachments} />}
+      {mail.ok && <AttachmentList attachments={mail.value.attachments} />}
       {isCodeVisible && singleOrder && (
         <TimesCodeSheet
           aggregate={singleOrder}

@@ -4,7 +4,7 @@ import { buildMaterialsCsv } from '../../documents/materialsCsv';
 import type { ReportMail } from '../../documents/reportMail';
 import { listReportRows } from '../../documents/reportRows';
 import {
-  buildTableFileName,
+  buildReportFileName,
   describeFilters,
   describeRange,
 } from '../../documents/reportSelection';
@@ -35,7 +35,7 @@ export function sendReport(
     const context = getDocumentContext(profile, services.deviceLocale.getSettings());
     const rows = listReportRows(book.orders);
     const attachments: (TextFile | CachedFile)[] = tables.map(table => ({
-      name: buildTableFileName(table, selection, context.t),
+      name: buildReportFileName(table, selection, context.t),
       text:
         table === 'hours'
           ? buildHoursCsv(rows, context, { includesNotes })
@@ -44,8 +44,9 @@ export function sendReport(
     if (includesPdf) {
       const title = describeRange(selection, context.t);
       const filterDescription = describeFilters(selection, context.t);
+      const fileName = buildReportFileName('timesheet', selection, context.t);
       const pdf = await dispatch(
-        renderTimesheetPdf({ title, filterDescription, rows, includesNotes }),
+        renderTimesheetPdf({ title, filterDescription, rows, includesNotes }, fileName),
       );
       if (!pdf.ok) {
         return pdf;

@@ -172,7 +172,9 @@ describe('the timesheet', () => {
     await phone.addEntry(await phone.createOrder(), { manualMinutes: '1:07' });
     const rows = listReportRows(phone.getData().orders);
 
-    await phone.dispatch(renderTimesheetPdf({ ...buildTimesheet(phone, orderId), rows }));
+    await phone.dispatch(
+      renderTimesheetPdf({ ...buildTimesheet(phone, orderId), rows }, 'timesheet.pdf'),
+    );
 
     expect(getLastRequest(phone).html).toContain('5:07 h (5.12)');
   });
@@ -183,7 +185,9 @@ describe('the timesheet', () => {
   ])('$name entry notes when includesNotes is $includesNotes', async ({ includesNotes }) => {
     const { phone, orderId } = await startPhoneWithEntry();
 
-    await phone.dispatch(renderTimesheetPdf({ ...buildTimesheet(phone, orderId), includesNotes }));
+    await phone.dispatch(
+      renderTimesheetPdf({ ...buildTimesheet(phone, orderId), includesNotes }, 'timesheet.pdf'),
+    );
 
     expect(getLastRequest(phone).html.includes('Wall done')).toBe(includesNotes);
   });
@@ -192,7 +196,9 @@ describe('the timesheet', () => {
     const { phone, orderId } = await startPhoneWithMarkup();
     const texts = { title: MARKUP, filterDescription: MARKUP };
 
-    await phone.dispatch(renderTimesheetPdf({ ...buildTimesheet(phone, orderId), ...texts }));
+    await phone.dispatch(
+      renderTimesheetPdf({ ...buildTimesheet(phone, orderId), ...texts }, 'timesheet.pdf'),
+    );
 
     expect(getLastRequest(phone).html).not.toContain('<img');
   });
@@ -209,7 +215,7 @@ describe('the timesheet', () => {
     const rows = Array.from({ length: rowCount }, () => ({ order, entry }));
 
     const result = await phone.dispatch(
-      renderTimesheetPdf({ ...buildTimesheet(phone, orderId), rows }),
+      renderTimesheetPdf({ ...buildTimesheet(phone, orderId), rows }, 'timesheet.pdf'),
     );
 
     expect(result).toMatchObject(expected);

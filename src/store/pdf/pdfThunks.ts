@@ -26,14 +26,13 @@ async function renderPdf(request: PdfRequest, services: Services): Promise<Resul
   }
 }
 
-export function renderTimesheetPdf(timesheet: Timesheet): PdfThunk {
+export function renderTimesheetPdf(timesheet: Timesheet, fileName: string): PdfThunk {
   return async (_dispatch, getState, { services }) => {
     if (timesheet.rows.length > LIMITS.maxPdfEntryCount) {
       return fail('timesheetTooLong');
     }
     const profile = selectRequiredProfile(getState());
     const context = getPdfContext(profile, services);
-    const fileName = buildFileName([context.t('pdf.timesheet'), timesheet.title], 'pdf');
     const html = buildTimesheetHtml(timesheet, profile, context);
     return renderPdf({ fileName, html, paperSize: context.paperSize }, services);
   };

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import type { TestPhone } from '../../factories/testPhone';
+import { LIMITS } from '../../../src/constants/limits';
+import { startOfficeWithEntryCount } from '../../factories/manyEntries';
 import { startOfficeWithAdjustment } from '../../factories/partlyInvoicedOrder';
+import type { TestPhone } from '../../factories/testPhone';
 import { openHours, pressControl, startOfficeWithHours } from './openHours';
 
 async function openReport(phone?: TestPhone) {
@@ -109,6 +111,28 @@ test('attaches a timesheet with the same total when the PDF switch is on', async
   await send();
 
   expect(mailer.getLastAttachment('.pdf').text).toContain('3:27');
+});
+
+test('lists the timesheet under the name that the draft gives it', async () => {
+  const { app, mailer, send } = await openReport();
+  await pressControl(app, 'switch', /^Attach PDF timesheet/);
+
+  await send();
+
+  expect(screen.getByText(mailer.getLastAttachment('.pdf').name)).toBeOnTheScreen();
+});
+
+test('offers a PDF for as many entries as one holds', async () => {
+  await openReport(await startOfficeWithEntryCount(LIMITS.maxPdfEntryCount));
+
+  expect(screen.getByRole('switch', { name: /^Attach PDF timesheet/ })).toBeOnTheScreen();
+});
+
+test('names the limit instead of offering a PDF for one entry more', async () => {
+  await openReport(await startOfficeWithEntryCount(LIMITS.maxPdfEntryCount + 1));
+
+  expect(screen.queryByRole('switch', { name: /^Attach PDF timesheet/ })).not.toBeOnTheScreen();
+  expect(screen.getByText(/^A PDF timesheet holds up to 5,?000 entries/)).toBeOnTheScreen();
 });
 
 test('opens no draft when the PDF cannot be rendered', async () => {

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { TimesAttachment } from '../../documents/timesMail';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 
@@ -7,10 +6,15 @@ const APPEARANCES = {
   text: { icon: 'text-box-outline', tone: 'neutral' },
   hours: { icon: 'table', tone: 'success' },
   materials: { icon: 'package-variant-closed', tone: 'warning' },
+  timesheet: { icon: 'file-pdf-box', tone: 'tertiary' },
   transfer: { icon: 'tray-arrow-down', tone: 'info' },
 } as const;
 
-export function TimesAttachmentList({ attachments }: { attachments: readonly TimesAttachment[] }) {
+interface AttachmentListProps {
+  attachments: readonly { kind: keyof typeof APPEARANCES; name: string }[];
+}
+
+export function AttachmentList({ attachments }: AttachmentListProps) {
   const { t } = useTranslation();
   return (
     <RowGroup>

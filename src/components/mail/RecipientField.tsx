@@ -2,14 +2,19 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../ui/fields/TextField';
 
-export function RecipientField({ control }: { control: Control<{ recipient: string | null }> }) {
+interface RecipientFieldProps {
+  control: Control<{ recipient: string | null }>;
+  placeholder: string;
+}
+
+export function RecipientField({ control, placeholder }: RecipientFieldProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'recipient' });
   return (
     <TextField
       ref={field.ref}
       label={t('sendTimes.recipient')}
-      placeholder={t('sendTimes.recipientPlaceholder')}
+      placeholder={placeholder}
       icon="email-outline"
       inputMode="email"
       autoCapitalize="none"
