@@ -1,25 +1,22 @@
-import jsQR from 'jsqr';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 
 const MIN_CODE_WIDTH = 150;
-/** jsqr misjudges the grid of a dense code at some sizes, so it gets several, like frames. */
-const RASTER_SIZES = [1200, 900, 1050, 1500];
+const RASTER_SIZE = 1200;
 
-function decodeImage(image: HTMLImageElement, size: number): string | null {
-  const context = new OffscreenCanvas(size, size).getContext('2d');
-  if (!context) {
-    throw new Error('OffscreenCanvas has no 2d context');
-  }
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, size, size);
-  context.drawImage(image, 0, 0, size, size);
-  return jsQR(context.getImageData(0, 0, size, size).data, size, size)?.data ?? null;
-}
+// Without this override, the library downloads its WebAssembly from a CDN.
+prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
 
-async function decodeSvg(svg: SVGSVGElement): Promise<string | null> {
+async function rasterizeSvg(svg: SVGSVGElement): Promise<ImageData> {
   const image = new Image();
   image.src = `data:image/svg+xml,${encodeURIComponent(new XMLSerializer().serializeToString(svg))}`;
   await image.decode();
-  return RASTER_SIZES.reduce<string | null>((text, size) => text ?? decodeImage(image, size), null);
+  const context = new OffscreenCanvas(RASTER_SIZE, RASTER_SIZE).getContext('2d');
+  if (!context) {
+    throw new Error('OffscreenCanvas has no 2d context');
+  }
+  context.drawImage(image, 0, 0, RASTER_SIZE, RASTER_SIZE);
+  return context.getImageData(0, 0, RASTER_SIZE, RASTER_SIZE);
 }
 
 /** Reads the QR code that `screen` draws, from its pixels. Returns `null` when there is none. */
@@ -27,6 +24,8 @@ export async function decodeVisibleQrCode(screen: Document): Promise<string | nu
   const candidates = [...screen.querySelectorAll('svg')].filter(
     svg => svg.getBoundingClientRect().width >= MIN_CODE_WIDTH,
   );
-  const texts = await Promise.all(candidates.map(decodeSvg));
-  return texts.find(text => text !== null) ?? null;
+  const codes = await Promise.all(
+    candidates.map(async svg => readBarcodes(await rasterizeSvg(svg), { formats: ['QRCode'] })),
+  );
+  return codes.flat()[0]?.text ?? null;
 }

@@ -1,11 +1,15 @@
-import jsQR from 'jsqr';
+import { readFileSync } from 'node:fs';
 import type { Page } from 'playwright-core';
-import { PNG } from 'pngjs';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { waitUntilIdle } from './waitUntilIdle';
+
+// Without this override, the library downloads its WebAssembly from a CDN.
+const wasmBytes = readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
+prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasmBytes).buffer } });
 
 /** Reads the QR code in a screenshot of `page`, as a camera does. Returns `null` without one. */
 export async function decodeQrScreenshot(page: Page): Promise<string | null> {
   await waitUntilIdle(page);
-  const { data, width, height } = PNG.sync.read(await page.screenshot());
-  return jsQR(new Uint8ClampedArray(data), width, height)?.data ?? null;
+  const [code] = await readBarcodes(await page.screenshot(), { formats: ['QRCode'] });
+  return code?.text ?? null;
 }
