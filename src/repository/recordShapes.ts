@@ -46,5 +46,9 @@ export function isEntryList(value: unknown): value is TimeEntry[] {
 
 export function isSignature(value: unknown): value is Signature {
   const signature = value as Unchecked<Signature>;
-  return typeof signature?.path === 'string' && Array.isArray(signature.signedEntries);
+  return (
+    typeof signature?.path === 'string' &&
+    Array.isArray(signature.signedEntries) &&
+    Array.isArray(signature.signedOperations)
+  );
 }

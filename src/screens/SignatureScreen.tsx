@@ -19,7 +19,12 @@ import { addSignature } from '../store/signatures/signatureThunks';
 import type { RootScreenProps } from '../types/navigation';
 import { SignaturePadSheet } from './modals/signatures/SignaturePadSheet';
 
-const EMPTY_INPUT: SignatureInput = { signerName: '', path: '', shownEntries: [] };
+const EMPTY_INPUT: SignatureInput = {
+  signerName: '',
+  path: '',
+  shownEntries: [],
+  shownOperations: [],
+};
 
 export function SignatureScreen({ route, navigation }: RootScreenProps<'Signature'>) {
   const { orderId } = route.params;
@@ -56,8 +61,11 @@ export function SignatureScreen({ route, navigation }: RootScreenProps<'Signatur
 
   const openPad = handleSubmit(({ signerName }) => {
     // A drawing is kept only for the figures under which it was made.
-    const path = input.shownEntries === aggregate.entries ? input.path : '';
-    setInput({ signerName, path, shownEntries: aggregate.entries });
+    const shownEntries = aggregate.entries;
+    const shownOperations = aggregate.order.operations;
+    const isUnchanged =
+      input.shownEntries === shownEntries && input.shownOperations === shownOperations;
+    setInput({ signerName, path: isUnchanged ? input.path : '', shownEntries, shownOperations });
     setIsPadOpen(true);
   });
 

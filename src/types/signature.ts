@@ -8,6 +8,12 @@ export interface SignedEntry {
   figures: string;
 }
 
+/** An operation under the name that the customer saw when signing. */
+export interface SignedOperation {
+  id: string;
+  name: string;
+}
+
 /** The fields that travel in a times file. */
 export interface SignatureContent {
   id: string;
@@ -16,6 +22,7 @@ export interface SignatureContent {
   /** SVG path data of `M` and `L` commands with integer coordinates in `SIGNATURE_VIEW_BOX`. */
   path: string;
   signedEntries: readonly SignedEntry[];
+  signedOperations: readonly SignedOperation[];
 }
 
 export interface Signature extends SignatureContent {

@@ -14,8 +14,13 @@ export function trySignOrder(
   orderId: string,
   overrides: Partial<SignatureInput> = {},
 ) {
-  const shownEntries = phone.getOrder(orderId).entries;
-  const input = { signerName: 'Kim Miller', path: SAMPLE_SIGNATURE_PATH, shownEntries };
+  const { order, entries } = phone.getOrder(orderId);
+  const input = {
+    signerName: 'Kim Miller',
+    path: SAMPLE_SIGNATURE_PATH,
+    shownEntries: entries,
+    shownOperations: order.operations,
+  };
   return phone.dispatch(addSignature(orderId, { ...input, ...overrides }));
 }
 

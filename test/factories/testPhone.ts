@@ -1,5 +1,6 @@
 import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
 import { toEntryFormValues, type EntryFormValues } from '../../src/domain/entries/entryForm';
+import { toOrderFormValues } from '../../src/domain/orders/orderForm';
 import type { OrderFormValues } from '../../src/domain/orders/orderSchemas';
 import type { Settings } from '../../src/domain/profile/profileSchemas';
 import { buildOrderPayload, buildTimesFilePayload } from '../../src/domain/transfer/buildPayload';
@@ -7,7 +8,7 @@ import { encodeFileText } from '../../src/domain/transfer/encodePayload';
 import { parseTransferPayload } from '../../src/domain/transferPayload';
 import { createAppStore } from '../../src/store/createAppStore';
 import { addEntry, deleteEntry, updateEntry } from '../../src/store/entries/entryThunks';
-import { createOrder, markHandedOut } from '../../src/store/orders/orderThunks';
+import { createOrder, markHandedOut, updateOrder } from '../../src/store/orders/orderThunks';
 import { createProfile, updateSettings } from '../../src/store/profile/profileThunks';
 import { selectOrderById, selectRequiredProfile } from '../../src/store/selectors';
 import { startApp } from '../../src/store/startup/startApp';
@@ -61,6 +62,13 @@ export function createPhoneDriver(store: AppStore, services: FakeServices) {
     /** Returns the order's id. */
     createOrder: async (values: Partial<OrderFormValues> = {}) =>
       unwrap(await dispatch(createOrder(buildOrderFormValues(values)))),
+    async renameOperation(orderId: string, name: string, nextName: string) {
+      const values = toOrderFormValues(getOrder(orderId).order);
+      const operations = values.operations.map(operation =>
+        operation.name === name ? { ...operation, name: nextName } : operation,
+      );
+      unwrap(await dispatch(updateOrder(orderId, { ...values, operations })));
+    },
     addEntry: async (orderId: string, values: Partial<EntryFormValues> = {}) =>
       unwrap(await tryAddEntry(orderId, values)),
     editEntry: async (entry: TimeEntry, values: Partial<EntryFormValues>) =>

@@ -1,6 +1,6 @@
-import { addSignature } from '../../src/store/signatures/signatureThunks';
 import type { TimeEntry } from '../../src/types/timeEntry';
 import type { BrowserPhone } from '../browser/harness/openPhone';
+import { signOrder } from '../factories/signatures';
 import { startPhonesWithOrder, type TestPhone } from '../factories/testPhone';
 import { defineScenario } from './harness/defineScenario';
 
@@ -30,10 +30,7 @@ const correctSentEntry: ChangeData = async (employee, entry) => {
   await employee.editEntry(entry, { end: '15:00', note: 'North wall', materials });
 };
 
-const signOrder: ChangeData = (employee, entry) =>
-  employee.dispatch(
-    addSignature(entry.orderId, { signerName: 'Pat', path: 'M9 9L90 40', shownEntries: [entry] }),
-  );
+const addSignature: ChangeData = (employee, entry) => signOrder(employee, entry.orderId);
 
 const addLongNote: ChangeData = (employee, entry) =>
   employee.editEntry(entry, { note: 'Levelled the floor. '.repeat(90) });
@@ -86,7 +83,7 @@ defineScenario('all-orders', { data: 'employee' }, async ({ page, t }) => {
 
 defineScenario('code', withEntries(), showCode);
 
-defineScenario('code-without-signature', withEntries(signOrder), showCode);
+defineScenario('code-without-signature', withEntries(addSignature), showCode);
 
 defineScenario('code-too-large', withEntries(addLongNote), phone => openSheet(phone, 'showCode'));
 

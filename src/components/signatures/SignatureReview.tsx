@@ -24,7 +24,7 @@ export function SignatureReview({ records, profile }: { records: OrderRecords; p
   );
 
   return (
-    <JobSheetList order={order} items={items}>
+    <JobSheetList items={items}>
       <RunningTimerNotice order={order} />
       <JobSheetHeading
         order={order}

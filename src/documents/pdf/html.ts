@@ -1,3 +1,5 @@
+import { escapeHtml } from '../../utils/escapeHtml';
+
 /** Markup that is safe to embed. Only `html` creates it, so unescaped text cannot become markup. */
 export interface Html {
   readonly markup: string;
@@ -5,16 +7,12 @@ export interface Html {
 
 type HtmlValue = Html | string | number | false | readonly HtmlValue[];
 
-function escapeText(text: string): string {
-  return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
-}
-
 function toMarkup(value: HtmlValue | undefined): string {
   if (value === false || value === undefined) {
     return '';
   }
   if (typeof value !== 'object') {
-    return escapeText(String(value));
+    return escapeHtml(String(value));
   }
   return 'markup' in value ? value.markup : value.map(toMarkup).join('');
 }

@@ -3,7 +3,7 @@ import { createJobSheet, type JobSheet, type JobSheetPart } from '../../domain/s
 import { SIGNATURE_STROKE_WIDTH, smoothPath } from '../../domain/signatures/signaturePath';
 import { SIGNATURE_VIEW_BOX } from '../../domain/signatures/signatureSchema';
 import { printColors } from '../../theme/colors';
-import type { OrderRecords, WorkOrder } from '../../types/order';
+import type { OrderRecords } from '../../types/order';
 import type { Signature } from '../../types/signature';
 import { formatReportTotal } from '../decimalHours';
 import { html, type Html } from './html';
@@ -47,23 +47,17 @@ function renderSignatures(part: JobSheetPart, context: PdfContext): Html {
       </div>`;
 }
 
-function renderPart(
-  order: WorkOrder,
-  part: JobSheetPart,
-  totalLabel: string,
-  context: PdfContext,
-): Html {
+function renderPart(part: JobSheetPart, totalLabel: string, context: PdfContext): Html {
   const { t, formatters } = context;
-  const { entries } = part;
   const operationTable = renderAmountTable(
     formatOperationsTitle(part, context),
     { name: t('pdf.columns.operation'), amount: t('pdf.columns.hours') },
     part.operations.map(({ name, minutes }) => ({ name, amount: formatters.formatHours(minutes) })),
   );
   const entryTable =
-    entries.length > 0 &&
+    part.entries.length > 0 &&
     html`<h3>${t('pdf.entries')}</h3>
-      ${renderEntryTable({ order, entries }, { includesNotes: true }, context)}`;
+      ${renderEntryTable(part, { includesNotes: true }, context)}`;
   return html`${operationTable} ${renderMaterialTable(t('pdf.materials'), part.materials, context)}
     ${entryTable}
     <div class="unbroken">
@@ -73,15 +67,15 @@ function renderPart(
 }
 
 /** The order's totals follow the last part, so that no signature stands beneath them. */
-function renderParts(order: WorkOrder, sheet: JobSheet, context: PdfContext): Html {
+function renderParts(sheet: JobSheet, context: PdfContext): Html {
   const { t } = context;
   if (sheet.parts.length === 1) {
-    return html`${sheet.parts.map(part => renderPart(order, part, t('pdf.totalHours'), context))}`;
+    return html`${sheet.parts.map(part => renderPart(part, t('pdf.totalHours'), context))}`;
   }
   const parts = sheet.parts.map(
     (part, index) =>
       html`<h2>${formatPartTitle(part, index, context)}</h2>
-        ${renderPart(order, part, t('pdf.partHours'), context)}`,
+        ${renderPart(part, t('pdf.partHours'), context)}`,
   );
   return html`${parts}
     <h2>${t('pdf.orderTotal')}</h2>
@@ -109,7 +103,7 @@ export function buildJobSheetHtml(
       { label: t('pdf.customer'), value: order.customerName },
       { label: t('pdf.site'), value: order.siteAddress },
     ],
-    content: html`${renderParts(order, sheet, context)} ${notices}`,
+    content: html`${renderParts(sheet, context)} ${notices}`,
   };
   return renderPage(page, context);
 }

@@ -1,5 +1,5 @@
 import { signOrder } from '../../../test/factories/signatures';
-import { startOfficePhone } from '../../../test/factories/testPhone';
+import { startOfficePhone, startPhonesWithOrder } from '../../../test/factories/testPhone';
 import { createJobSheet } from './jobSheet';
 
 /** Entries of 60, 120 and 240 minutes, so that each sum identifies its entries. */
@@ -87,6 +87,47 @@ test('keeps materials that were added later out of the signed part', async () =>
   await phone.addEntry(orderId, { materials });
 
   expect(getSheet()).toMatchObject({ parts: [{ materials: [] }, { materials }], materials });
+});
+
+describe('after an operation is renamed', () => {
+  test('keeps the signed name when the office renamed it before the employee knew', async () => {
+    const { office, employee, orderId } = await startPhonesWithOrder();
+    await office.renameOperation(orderId, 'Tiling', 'Marble tiling');
+    await employee.addEntry(orderId);
+    await signOrder(employee, orderId);
+
+    await office.importText(await employee.sendTimes(orderId));
+
+    expect(createJobSheet(office.getOrder(orderId)).parts).toMatchObject([
+      { operations: [{ name: 'Tiling' }], signatures: { length: 1 } },
+    ]);
+  });
+
+  test('shows the new name in the part that is not signed', async () => {
+    const { phone, orderId, first, getSheet } = await startPhoneWithEntries();
+    await signOrder(phone, orderId, { shownEntries: [first] });
+
+    await phone.renameOperation(orderId, 'Tiling', 'Marble tiling');
+
+    expect(getSheet().parts).toMatchObject([
+      { operations: [{ name: 'Tiling' }] },
+      { operations: [{ name: 'Marble tiling' }] },
+    ]);
+  });
+
+  test('omits the earlier signature when the new name is signed', async () => {
+    const { phone, orderId, getSheet } = await startPhoneWithEntries();
+    const earlier = await signOrder(phone, orderId);
+    await phone.renameOperation(orderId, 'Tiling', 'Marble tiling');
+    phone.services.clock.advanceMinutes(1);
+
+    const later = await signOrder(phone, orderId);
+
+    expect(getSheet()).toMatchObject({
+      parts: [{ operations: [{ name: 'Marble tiling' }], signatures: [later] }],
+      omittedSignatures: [{ signature: earlier }],
+    });
+  });
 });
 
 test('lists all operations when the order has no entry', async () => {

@@ -1,12 +1,15 @@
 import type { OrderRecords, WorkOrder } from '../../types/order';
 import type { Signature } from '../../types/signature';
 import type { Material, TimeEntry } from '../../types/timeEntry';
+import { indexById } from '../../utils/collections';
 import { sumDurationMinutes } from '../entries/entryState';
 import { sumByOperation, sumOrderMaterials } from '../hours/subtotals';
 import { getSignatureCoverage, type SignatureCoverage } from './signatureCoverage';
 
 /** Entries with their totals, and the signatures that cover exactly these entries. */
 export interface JobSheetPart {
+  /** In a signed part, the operations have the names that the customer saw. */
+  order: WorkOrder;
   entries: readonly TimeEntry[];
   operations: { name: string; minutes: number }[];
   materials: Material[];
@@ -35,7 +38,14 @@ export function createJobSheetPart(
       ? sumByOperation({ order, entries })
       : order.operations.map(({ name }) => ({ name, minutes: 0 }));
   const materials = sumOrderMaterials([{ order, entries }]);
-  return { entries, operations, materials, minutes: sumDurationMinutes(entries), signatures };
+  return {
+    order,
+    entries,
+    operations,
+    materials,
+    minutes: sumDurationMinutes(entries),
+    signatures,
+  };
 }
 
 /** Of signatures that overlap, the one that covers the most entries gets the part. */
@@ -59,13 +69,36 @@ function coversExactly({ coveredEntries }: SignatureCoverage, entrySet: Set<Time
   );
 }
 
+/**
+ * Renaming an operation leaves a signature valid, so the part shows the names that the latest
+ * signer saw. It omits an earlier signature that was given under other names.
+ */
+function createSignedPart(
+  order: WorkOrder,
+  entries: readonly TimeEntry[],
+  signatures: readonly Signature[],
+): JobSheetPart {
+  const signedOperations = indexById(signatures[signatures.length - 1]?.signedOperations ?? []);
+  const operations = order.operations.map(operation => ({
+    ...operation,
+    ...signedOperations.get(operation.id),
+  }));
+  const matchingSignatures = signatures.filter(signature =>
+    signature.signedOperations.every(({ id, name }) => signedOperations.get(id)?.name === name),
+  );
+  return createJobSheetPart({ ...order, operations }, entries, matchingSignatures);
+}
+
 export function createJobSheet({ order, entries, signatures }: OrderRecords): JobSheet {
   const coverages = signatures.map(signature => getSignatureCoverage(signature, entries));
   const entrySets = selectDisjointEntrySets(coverages);
   const signedParts = entrySets.map(entrySet => {
     const matches = coverages.filter(coverage => coversExactly(coverage, entrySet));
-    const partSignatures = matches.map(({ signature }) => signature);
-    return createJobSheetPart(order, [...entrySet], partSignatures);
+    return createSignedPart(
+      order,
+      [...entrySet],
+      matches.map(({ signature }) => signature),
+    );
   });
   const printedSignatures = new Set(signedParts.flatMap(part => part.signatures));
   const unsignedEntries = entries.filter(entry => !entrySets.some(set => set.has(entry)));

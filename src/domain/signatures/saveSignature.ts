@@ -1,4 +1,5 @@
 import { LIMITS } from '../../constants/limits';
+import type { Operation } from '../../types/order';
 import type { AppError } from '../../types/result';
 import type { Signature } from '../../types/signature';
 import type { TimeEntry } from '../../types/timeEntry';
@@ -16,8 +17,9 @@ import { toSignedEntry } from './signedEntry';
 export interface SignatureInput {
   signerName: string;
   path: string;
-  /** The entries that the customer saw, which can differ from the stored ones by now. */
+  /** What the customer saw, which can differ from the stored records by now. */
   shownEntries: readonly TimeEntry[];
+  shownOperations: readonly Operation[];
 }
 
 export interface SignatureReference {
@@ -39,7 +41,7 @@ export function findSigningError(
 export function planAddSignature(
   context: PlanContext,
   orderId: string,
-  { signerName, path, shownEntries }: SignatureInput,
+  { signerName, path, shownEntries, shownOperations }: SignatureInput,
 ): Plan<Signature> {
   const found = getOrder(context.data, orderId);
   if (!found.ok) {
@@ -55,6 +57,9 @@ export function planAddSignature(
     signedAt: toLocalTimestamp(context.epochMs, context.timeZone),
     path,
     signedEntries: shownEntries.map(toSignedEntry),
+    signedOperations: shownOperations.filter(({ id }) =>
+      shownEntries.some(entry => entry.operationId === id),
+    ),
   });
   if (!content.ok) {
     return content;

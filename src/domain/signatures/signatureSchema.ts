@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { LIMITS } from '../../constants/limits';
+import { operationInputSchema } from '../orders/orderSchemas';
 import { createRequiredLineSchema, idSchema, localTimestampSchema } from '../validation/schemas';
 
 /** The coordinate space of every signature path. */
@@ -22,6 +23,7 @@ export const signatureContentSchema = v.object({
     v.regex(/^M\d{1,3} \d{1,3}([ML]\d{1,3} \d{1,3})*$/),
   ),
   signedEntries: v.array(v.object({ id: idSchema, revision: revisionSchema, figures: v.string() })),
+  signedOperations: v.array(v.object({ id: idSchema, name: operationInputSchema.entries.name })),
 });
 
 export const signerFormSchema = v.pick(signatureContentSchema, ['signerName']);

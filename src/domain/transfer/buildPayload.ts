@@ -29,8 +29,8 @@ function toTransferEntry(entry: TimeEntry): TransferEntry {
 }
 
 function toSignatureContent(signature: Signature): SignatureContent {
-  const { id, signerName, signedAt, path, signedEntries } = signature;
-  return { id, signerName, signedAt, path, signedEntries };
+  const { id, signerName, signedAt, path, signedEntries, signedOperations } = signature;
+  return { id, signerName, signedAt, path, signedEntries, signedOperations };
 }
 
 export function buildOrderPayload(order: WorkOrder, profile: Profile): TransferPayload {

@@ -156,6 +156,15 @@ describe('the job sheet', () => {
     expect(result).toEqual({ ok: false, error: { code } });
   });
 
+  test('prints no later name of an operation above a signature', async () => {
+    const { phone, orderId } = await startPhoneWithEntry();
+    await signOrder(phone, orderId);
+
+    await phone.renameOperation(orderId, 'Tiling', 'Marble tiling');
+
+    expect(await renderJobSheetHtml(phone, orderId)).not.toContain('Marble tiling');
+  });
+
   test('is refused when the order has more entries than the limit', async () => {
     const { phone, orderId, entry } = await startPhoneWithEntry();
     const entries = Array.from({ length: LIMITS.maxPdfEntryCount + 1 }, () => entry);

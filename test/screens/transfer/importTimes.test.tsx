@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { markDone, markInvoiced } from '../../../src/store/orders/orderThunks';
-import { addSignature } from '../../../src/store/signatures/signatureThunks';
 import { editSample, readSample, SAMPLE_ORDER_ID } from '../../factories/samples';
+import { signOrder } from '../../factories/signatures';
 import { startOfficePhone, startPhonesWithOrder } from '../../factories/testPhone';
 import { unwrap } from '../../factories/unwrap';
 import { openAppAtScan, toFile } from './transferApp';
@@ -72,9 +72,8 @@ describe('the preview', () => {
   });
 
   test('names who signed', async () => {
-    const { employee, orderId, entry, previewNextMail } = await startAfterFirstMail();
-    const signature = { signerName: 'Pat Miller', path: 'M10 10L200 90', shownEntries: [entry] };
-    unwrap(await employee.dispatch(addSignature(orderId, signature)));
+    const { employee, orderId, previewNextMail } = await startAfterFirstMail();
+    await signOrder(employee, orderId, { signerName: 'Pat Miller' });
 
     await previewNextMail();
 

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { EntryFormValues } from '../../../src/domain/entries/entryForm';
-import { addSignature } from '../../../src/store/signatures/signatureThunks';
+import { signOrder } from '../../factories/signatures';
 import { startPhonesWithOrder, type TestPhone } from '../../factories/testPhone';
-import { unwrap } from '../../factories/unwrap';
 import { getShownCodeText, openApp, openAppAtScan } from './transferApp';
 
 const TOO_LARGE = { note: 'x'.repeat(2_000) };
@@ -14,8 +13,7 @@ async function startWithEntry(values: Partial<EntryFormValues> = {}) {
 
 async function startWithSignature() {
   const started = await startWithEntry();
-  const signature = { signerName: 'Pat', path: 'M10 10L200 90', shownEntries: [started.entry] };
-  unwrap(await started.employee.dispatch(addSignature(started.orderId, signature)));
+  await signOrder(started.employee, started.orderId);
   return started;
 }
 

@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme/metrics';
-import type { WorkOrder } from '../../../types/order';
 import type { JobSheetItem } from './jobSheetItems';
 import { JobSheetRow } from './JobSheetRow';
 
 interface JobSheetListProps {
-  order: WorkOrder;
   items: readonly JobSheetItem[];
   /** Shown above the rows. */
   children: ReactNode;
 }
 
-export function JobSheetList({ order, items, children }: JobSheetListProps) {
+export function JobSheetList({ items, children }: JobSheetListProps) {
   return (
     <FlatList
       data={items}
-      renderItem={({ item }) => <JobSheetRow order={order} item={item} />}
+      renderItem={({ item }) => <JobSheetRow item={item} />}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       initialNumToRender={20}
       keyboardDismissMode="on-drag"

@@ -28,7 +28,7 @@ export function JobSheetPreview({ records, profile }: { records: OrderRecords; p
   const letterhead = getLetterhead(order, profile);
 
   return (
-    <JobSheetList order={order} items={items}>
+    <JobSheetList items={items}>
       {letterhead.businessName === '' && letterhead.businessContact === '' && (
         <Banner
           tone="info"

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { formatConfirmation, formatSignedAt } from '../../../documents/pdf/sheetText';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme/metrics';
-import type { WorkOrder } from '../../../types/order';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { GroupedRow } from '../../ui/RowGroup';
@@ -13,7 +12,7 @@ import { SignatureImage } from '../SignatureImage';
 import { JobSheetEntryRow } from './JobSheetEntryRow';
 import type { JobSheetItem } from './jobSheetItems';
 
-export function JobSheetRow({ order, item }: { order: WorkOrder; item: JobSheetItem }) {
+export function JobSheetRow({ item }: { item: JobSheetItem }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
 
@@ -35,7 +34,7 @@ export function JobSheetRow({ order, item }: { order: WorkOrder; item: JobSheetI
     case 'entry':
       return (
         <GroupedRow isFirst={item.isFirst} isLast={item.isLast}>
-          <JobSheetEntryRow order={order} entry={item.entry} />
+          <JobSheetEntryRow order={item.order} entry={item.entry} />
         </GroupedRow>
       );
     case 'total':

@@ -2,6 +2,7 @@ import { formatOperationsTitle, formatPartTitle } from '../../../documents/pdf/s
 import type { PdfContext } from '../../../documents/pdf/pdfContext';
 import { formatQuantity } from '../../../documents/hoursText';
 import type { JobSheet, JobSheetPart } from '../../../domain/signatures/jobSheet';
+import type { WorkOrder } from '../../../types/order';
 import type { Signature } from '../../../types/signature';
 import type { Material, TimeEntry } from '../../../types/timeEntry';
 
@@ -17,7 +18,7 @@ export type JobSheetItem =
   | { type: 'partTitle'; title: string }
   | { type: 'sectionTitle'; title: string; detail?: string }
   | ({ type: 'amount'; name: string; amount: string } & RowPosition)
-  | ({ type: 'entry'; entry: TimeEntry } & RowPosition)
+  | ({ type: 'entry'; order: WorkOrder; entry: TimeEntry } & RowPosition)
   | { type: 'total'; label: string; minutes: number }
   | { type: 'signature'; signature: Signature; part: JobSheetPart };
 
@@ -45,10 +46,11 @@ function listMaterialItems(title: string, materials: readonly Material[], contex
   return listAmountItems(title, rows);
 }
 
-function listEntryItems(entries: readonly TimeEntry[], { t }: ItemContext): JobSheetItem[] {
+function listEntryItems({ order, entries }: JobSheetPart, { t }: ItemContext): JobSheetItem[] {
   const detail = t('common.entryCount', { count: entries.length });
   const items = entries.map((entry, index): JobSheetItem => ({
     type: 'entry',
+    order,
     entry,
     ...getRowPosition(index, entries.length),
   }));
@@ -69,7 +71,7 @@ export function listPartItems(
   return [
     ...listAmountItems(formatOperationsTitle(part, context), operationRows),
     ...listMaterialItems(context.t('pdf.materials'), part.materials, context),
-    ...listEntryItems(part.entries, context),
+    ...listEntryItems(part, context),
     { type: 'total', label: totalLabel, minutes: part.minutes },
     ...part.signatures.map((signature): JobSheetItem => ({ type: 'signature', signature, part })),
   ];
