@@ -20,6 +20,8 @@ export interface PhoneHandle {
   store: AppStore;
   /** Ends the app if it runs, and starts it. Resolves when the stored data has been read. */
   startApp(): Promise<void>;
+  /** Does what switching back to the app does: it reads the clock and its permissions again. */
+  returnToForeground(): void;
   setColorScheme(colorScheme: ColorScheme): void;
   setFontScale(fontScale: number): void;
 }

@@ -47,6 +47,7 @@ export function createPhone(options: PhoneOptions): PhoneHandle {
       );
       await startup;
     },
+    returnToForeground: () => document.dispatchEvent(new Event('visibilitychange')),
     setColorScheme: colorScheme => Appearance.setColorScheme(colorScheme),
     setFontScale,
   };

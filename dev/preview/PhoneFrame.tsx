@@ -10,10 +10,11 @@ interface PhoneFrameProps {
   settings: PreviewSettings;
   isSelected: boolean;
   onLoad(phone: PreviewPhone): void;
+  onShow(): void;
 }
 
 /** An iframe gives each phone its own window size and its own copy of the app's modules. */
-export function PhoneFrame({ role, world, settings, isSelected, onLoad }: PhoneFrameProps) {
+export function PhoneFrame({ role, world, settings, isSelected, onLoad, onShow }: PhoneFrameProps) {
   const label = PHONE_LABELS[role];
 
   function handleLoad({ currentTarget: { contentWindow } }: SyntheticEvent<HTMLIFrameElement>) {
@@ -30,7 +31,8 @@ export function PhoneFrame({ role, world, settings, isSelected, onLoad }: PhoneF
     });
     handle.setColorScheme(settings.colorScheme);
     handle.startApp();
-    onLoad({ label, handle, screen: contentWindow.document });
+    contentWindow.addEventListener('pointerdown', onShow);
+    onLoad({ label, handle, screen: contentWindow.document, show: onShow });
   }
 
   return (

@@ -34,6 +34,16 @@ export function Preview({ world, initialSettings }: PreviewProps) {
     setSettings(nextSettings);
   }
 
+  function advanceClock(minutes: number) {
+    world.clock.advanceMinutes(minutes);
+    Object.values(phones).forEach(({ handle }) => handle.returnToForeground());
+  }
+
+  function showPhone(role: Role) {
+    setSelectedRole(role);
+    setPanelOpen(false);
+  }
+
   return (
     <main className="preview" data-color-scheme={settings.colorScheme}>
       {PHONE_ROLES.map(role => (
@@ -44,6 +54,7 @@ export function Preview({ world, initialSettings }: PreviewProps) {
           settings={settings}
           isSelected={role === selectedRole}
           onLoad={loadedPhone => setPhones(current => ({ ...current, [role]: loadedPhone }))}
+          onShow={() => showPhone(role)}
         />
       ))}
       <button className="panel-toggle" onClick={() => setPanelOpen(!isPanelOpen)}>
@@ -60,7 +71,12 @@ export function Preview({ world, initialSettings }: PreviewProps) {
         {phone && otherPhone && (
           <PhoneSections key={selectedRole} phone={phone} otherPhone={otherPhone} />
         )}
-        <WorldSections world={world} settings={settings} onSettingsChange={handleSettingsChange} />
+        <WorldSections
+          world={world}
+          settings={settings}
+          onSettingsChange={handleSettingsChange}
+          onClockAdvance={advanceClock}
+        />
       </aside>
     </main>
   );

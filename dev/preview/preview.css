@@ -36,6 +36,12 @@ body {
   text-align: center;
 }
 
+.phone[data-selected='true'] h2 {
+  color: var(--primary);
+  text-decoration: underline 2px;
+  text-underline-offset: 4px;
+}
+
 .phone iframe {
   display: block;
   width: 390px;
@@ -50,7 +56,7 @@ body {
 .panel {
   box-sizing: border-box;
   width: 300px;
-  max-height: calc(100dvh - 32px);
+  height: calc(var(--phone-height) + 32px);
 }
 
 .preview .panel-toggle {
@@ -81,6 +87,7 @@ body {
   .panel {
     position: fixed;
     top: 48px;
+    height: auto;
     max-height: calc(100dvh - 64px);
     box-shadow: 0 0 0 100vmax #0007;
   }

@@ -19,6 +19,8 @@ export interface PreviewPhone {
   label: string;
   handle: PhoneHandle;
   screen: Document;
+  /** Selects this phone and, in a narrow window, closes the panel that covers it. */
+  show(): void;
 }
 
 export async function openWorld(): Promise<World> {

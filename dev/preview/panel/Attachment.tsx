@@ -24,16 +24,17 @@ interface AttachmentProps {
 }
 
 export function Attachment({ file, receivingPhone }: AttachmentProps) {
-  const { incomingFiles } = receivingPhone.handle.services;
+  function handleOpenClick() {
+    receivingPhone.handle.services.incomingFiles.openFile(file);
+    receivingPhone.show();
+  }
 
   return (
     <>
       <p>{file.name}</p>
       <div className="row">
         {file.name.endsWith('.whorder') && (
-          <button onClick={() => incomingFiles.openFile(file)}>
-            Open on {receivingPhone.label}
-          </button>
+          <button onClick={handleOpenClick}>Open on {receivingPhone.label}</button>
         )}
         {file.name.endsWith('.pdf') ? (
           <PdfViewer file={file} />

@@ -15,13 +15,14 @@ export function CameraSection({ phone, otherPhone }: CameraSectionProps) {
   async function handlePointClick() {
     const text = await decodeVisibleQrCode(otherPhone.screen);
     if (text === null) {
-      setHint(`The ${otherPhone.label} phone shows no code that the preview can read.`);
+      setHint(`The ${otherPhone.label} phone shows no code. Open Hand out or Show code there.`);
     } else if (!qrScanner.isCameraActive()) {
       setHint(`Open Scan on the ${phone.label} phone first.`);
     } else {
       setHint(null);
       qrScanner.showCode(text);
       qrScanner.hideCode();
+      phone.show();
     }
   }
 

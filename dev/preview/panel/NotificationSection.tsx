@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { syncNotifications } from '../../../src/store/notifications/syncNotifications';
 import type { NotificationAccess } from '../../../src/types/notification';
 import type { PreviewPhone } from '../world';
 import { Section, Toggle } from './controls';
@@ -14,10 +13,9 @@ export function NotificationSection({ phone }: { phone: PreviewPhone }) {
     scheduler.deliverDueNotifications();
   });
 
-  // Coming back from the phone's settings brings the app to the foreground, which synchronises.
   function changeAccess(changes: Partial<NotificationAccess>) {
     notificationPermission.setAccess(changes);
-    phone.handle.store.dispatch(syncNotifications());
+    phone.handle.returnToForeground();
   }
 
   return (

@@ -13,15 +13,17 @@ interface PhoneSectionsProps {
 /** The controls for one phone. */
 export function PhoneSections({ phone, otherPhone }: PhoneSectionsProps) {
   const requestRender = useRepeatedRender();
-  const { services, startApp } = phone.handle;
+  const { services, startApp, returnToForeground } = phone.handle;
   const { keyValueStore, mailer, qrScanner } = services;
 
   const failures = [
     {
       label: 'Camera access is denied',
       isOn: qrScanner.getPermission() === 'denied',
-      setOn: (isOn: boolean) =>
-        qrScanner.configureCamera({ permission: isOn ? 'denied' : 'granted' }),
+      setOn: (isOn: boolean) => {
+        qrScanner.configureCamera({ permission: isOn ? 'denied' : 'granted' });
+        returnToForeground();
+      },
     },
     { label: 'Mail does not open', isOn: mailer.isFailing(), setOn: mailer.setFailing },
     {

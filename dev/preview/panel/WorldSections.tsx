@@ -16,10 +16,16 @@ interface WorldSectionsProps {
   world: World;
   settings: PreviewSettings;
   onSettingsChange(settings: PreviewSettings): void;
+  onClockAdvance(minutes: number): void;
 }
 
 /** The controls for both phones. */
-export function WorldSections({ world, settings, onSettingsChange }: WorldSectionsProps) {
+export function WorldSections({
+  world,
+  settings,
+  onSettingsChange,
+  onClockAdvance,
+}: WorldSectionsProps) {
   useRepeatedRender();
 
   async function resetWorld(replaceData: () => Promise<void>) {
@@ -33,7 +39,7 @@ export function WorldSections({ world, settings, onSettingsChange }: WorldSectio
       <Section title={`Clock · ${timeFormat.format(world.clock.getEpochMs())}`}>
         <div className="row">
           {CLOCK_STEPS.map(({ label, minutes }) => (
-            <button key={label} onClick={() => world.clock.advanceMinutes(minutes)}>
+            <button key={label} onClick={() => onClockAdvance(minutes)}>
               {label}
             </button>
           ))}

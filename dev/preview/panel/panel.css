@@ -1,7 +1,8 @@
 .panel {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  gap: 12px;
+  align-content: start;
+  gap: 16px;
   padding: 16px;
   overflow-y: auto;
   border-radius: 20px;
