@@ -26,7 +26,8 @@ export const LIMITS = {
   maxSignerNameLength: 80,
   maxSignaturePathLength: 40_000,
   maxSignatureCount: 50,
-  maxPdfEntryCount: 5_000,
+  /** About 40 pages. Android's PDF library gives up after 30 seconds, also on a slow phone. */
+  maxPdfEntryCount: 1_000,
   maxReminderTitleLength: 80,
   maxReminderBodyLength: 500,
   maxQrPayloadLength: 2_000,

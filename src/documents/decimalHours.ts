@@ -1,5 +1,5 @@
-import { formatNumber } from '../i18n/formatNumber';
 import { formatMinutes } from '../domain/time/durationText';
+import { formatNumber } from '../i18n/formatNumber';
 import type { DocumentContext } from './documentContext';
 
 export function toHundredthsOfHours(minutes: number): number {

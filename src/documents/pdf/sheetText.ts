@@ -25,8 +25,10 @@ export function formatOperationsTitle({ entries }: JobSheetPart, { t }: TextCont
   return t(entries.length > 0 ? 'pdf.operations' : 'pdf.plannedOperations');
 }
 
+/** Names the order, because a page break can separate a signature from the sheet's heading. */
 export function formatConfirmation(part: JobSheetPart, { t, formatters }: TextContext): string {
   return t('pdf.confirmation', {
+    number: part.order.number,
     entries: t('common.entryCount', { count: part.entries.length }),
     hours: formatters.formatHours(part.minutes),
   });

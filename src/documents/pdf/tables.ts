@@ -1,10 +1,10 @@
 import { isAdjustment } from '../../domain/entries/entryState';
+import type { OrderEntries } from '../../domain/hours/filterEntries';
 import { getOperationName } from '../../domain/orders/operations';
 import { getLocalDate } from '../../domain/time/timestamps';
 import type { Material, TimeEntry } from '../../types/timeEntry';
 import { groupBy } from '../../utils/collections';
 import { formatQuantity } from '../hoursText';
-import type { OrderEntries } from '../../domain/hours/filterEntries';
 import { html, type Html } from './html';
 import type { PdfContext } from './pdfContext';
 

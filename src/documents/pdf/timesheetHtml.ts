@@ -1,9 +1,9 @@
 import { sumDurationMinutes } from '../../domain/entries/entryState';
+import type { OrderEntries } from '../../domain/hours/filterEntries';
 import { sumByEmployee } from '../../domain/hours/subtotals';
 import type { Letterhead } from '../../domain/orders/letterhead';
 import { groupBy } from '../../utils/collections';
 import { formatReportTotal } from '../decimalHours';
-import type { OrderEntries } from '../../domain/hours/filterEntries';
 import { sumRowMinutes, type ReportRow } from '../reportRows';
 import { html, type Html } from './html';
 import { renderPage } from './page';

@@ -17,7 +17,7 @@ export const pdf = {
   orderSubtotal: 'Total {{number}}',
   signedPart: 'Part {{position}}: signed',
   unsignedPart: 'Part {{position}}: not signed',
-  confirmation: 'Work, hours and materials confirmed: {{entries}}, {{hours}}',
+  confirmation: 'Work, hours and materials of {{number}} confirmed: {{entries}}, {{hours}}',
   signatureLine: 'Date, customer’s name and signature',
   changedSignature:
     'Changed since signing: {{name}} signed other figures on {{time}}. That signature is not printed.',
