@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { CameraBackdrop } from '../components/scan/CameraBackdrop';
 import { CameraNotice } from '../components/scan/CameraNotice';
 import { Viewfinder } from '../components/scan/Viewfinder';
@@ -71,7 +70,6 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>) {
     <Screen
       title={t('scan.title')}
       leading="close"
-      contentStyle={styles.content}
       headerAction={
         isCameraShown &&
         hasTorch && (
@@ -122,7 +120,3 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

@@ -23,7 +23,7 @@ const CORRECTED_TIMES = editSample('times', {
   file: {
     entries: [
       { ...stripOutEntry, end: '2027-01-12T13:00:00+01:00', revision: 1 },
-      tilingEntry,
+      { ...tilingEntry, note: 'North and east wall', revision: 1 },
       {
         ...tilingEntry,
         id: crypto.randomUUID(),

@@ -17,7 +17,11 @@ function CorrectionLines({ previousMinutes, nextMinutes, adjustment }: Correctio
   const nextText = nextMinutes === null ? t('scan.times.deleted') : formatMinutes(nextMinutes);
   return (
     <>
-      <Text variant="value">{`${formatMinutes(previousMinutes)} → ${nextText}`}</Text>
+      {nextMinutes === previousMinutes ? (
+        <EntryAnnotation icon="pencil-outline" color="info" text={t('scan.times.detailsChanged')} />
+      ) : (
+        <Text variant="value">{`${formatMinutes(previousMinutes)} → ${nextText}`}</Text>
+      )}
       {adjustment && (
         <EntryAnnotation
           icon="lock-outline"

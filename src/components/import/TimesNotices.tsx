@@ -13,11 +13,12 @@ export function TimesNotices({ timesImport, stage }: TimesNoticesProps) {
   const { t } = useTranslation();
   const { aggregate, senderName, isReopened, hasSenderFinished, isMarkedDone } = timesImport;
   const { number } = aggregate.order;
+  const doneKey = isReopened ? 'markedDoneAgain' : 'markedDone';
   const finishedSentences = [
     senderName
       ? t('scan.times.finished', { name: senderName, number })
       : t('scan.times.finishedUnnamed', { number }),
-    ...(isMarkedDone ? [t(`scan.times.${stage}.markedDone`)] : []),
+    ...(isMarkedDone ? [t(`scan.times.${stage}.${doneKey}`)] : []),
   ];
 
   return (

@@ -41,7 +41,7 @@ export const errors: typeof englishErrors = {
   entryNotFound: 'Diesen Eintrag gibt es nicht mehr',
   entryReadOnly: 'Dieser Eintrag gehört zu einer Abrechnung und lässt sich nicht ändern',
   operationRequired: 'Bitte einen Arbeitsgang wählen',
-  dateInvalid: 'Das ist kein gültiges Datum',
+  dateInvalid: 'Das ist kein gültiges Datum wie 2027-01-15, mit Uhrzeit 2027-01-15T07:30',
   timeInvalid: 'Bitte eine Uhrzeit wählen',
   timeDoesNotExist: 'Diese Uhrzeit gibt es an dem Tag wegen der Zeitumstellung nicht',
   endNotAfterStart: 'Das Ende muss nach dem Beginn liegen',

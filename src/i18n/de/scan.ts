@@ -72,6 +72,7 @@ export const scan: typeof english = {
     overlapCount_one: '{{count}} Eintrag überschneidet sich mit einem anderen derselben Person.',
     overlapCount_other: '{{count}} Einträge überschneiden sich mit anderen derselben Person.',
     deleted: 'gelöscht',
+    detailsChanged: 'Angaben geändert, gleiche Stunden',
     adjustment: 'Schon abgerechnet: Ausgleich von {{duration}} h',
     signedBy: 'Unterschrieben von {{name}}',
     finished: '{{name}} ist mit {{number}} fertig.',
@@ -79,10 +80,12 @@ export const scan: typeof english = {
     preview: {
       reopened: '{{number}} wird wieder geöffnet, weil sich die Stunden ändern.',
       markedDone: 'Der Auftrag wird als erledigt markiert.',
+      markedDoneAgain: 'Danach wird der Auftrag erneut als erledigt markiert.',
     },
     result: {
       reopened: '{{number}} wurde wieder geöffnet, weil sich die Stunden geändert haben.',
       markedDone: 'Der Auftrag ist jetzt erledigt.',
+      markedDoneAgain: 'Danach wurde der Auftrag erneut als erledigt markiert.',
     },
   },
   result: {

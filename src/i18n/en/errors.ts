@@ -40,7 +40,7 @@ const messages = {
   entryNotFound: 'This entry no longer exists',
   entryReadOnly: 'This entry is part of an invoice and cannot be changed',
   operationRequired: 'Choose an operation',
-  dateInvalid: 'This is not a valid date',
+  dateInvalid: 'This is not a valid date like 2027-01-15, or 2027-01-15T07:30 with a time',
   timeInvalid: 'Choose a time',
   timeDoesNotExist: 'This time does not exist on that day, because the clocks go forward',
   endNotAfterStart: 'The end must be after the start',

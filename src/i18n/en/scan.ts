@@ -69,6 +69,7 @@ export const scan = {
     overlapCount_one: '{{count}} entry overlaps another of the same employee.',
     overlapCount_other: '{{count}} entries overlap others of the same employee.',
     deleted: 'deleted',
+    detailsChanged: 'Details changed, same hours',
     adjustment: 'Already invoiced: adjustment of {{duration}} h',
     signedBy: 'Signed by {{name}}',
     finished: '{{name}} has finished {{number}}.',
@@ -76,10 +77,12 @@ export const scan = {
     preview: {
       reopened: '{{number}} will be reopened, because its hours change.',
       markedDone: 'The order will be marked done.',
+      markedDoneAgain: 'After reopening, the order will be marked done again.',
     },
     result: {
       reopened: '{{number}} was reopened, because its hours changed.',
       markedDone: 'The order is now done.',
+      markedDoneAgain: 'After reopening, the order was marked done again.',
     },
   },
   result: {

@@ -51,6 +51,15 @@ describe('the preview', () => {
     expect(screen.getByText('Already invoiced: adjustment of −2:00 h')).toBeOnTheScreen();
   });
 
+  test('says that the hours stay the same when only the note was corrected', async () => {
+    const { employee, entry, previewNextMail } = await startAfterFirstMail();
+    await employee.editEntry(entry, { note: 'North wall' });
+
+    await previewNextMail();
+
+    expect(screen.getByText('Details changed, same hours')).toBeOnTheScreen();
+  });
+
   test('flags an entry that overlaps another of the same employee', async () => {
     const { office, employee, orderId, previewNextMail } = await startAfterFirstMail();
     await office.addEntry(orderId, { date: '2027-01-11', employeeName: 'Alex' });
@@ -113,6 +122,18 @@ describe('the result', () => {
     await app.pressButton('Import');
 
     expect(screen.getByText('WO-0001 was reopened, because its hours changed.')).toBeOnTheScreen();
+  });
+
+  test('says that a reopened order is done again when its sender has finished', async () => {
+    const { office, employee, orderId, previewNextMail } = await startAfterFirstMail();
+    unwrap(await office.dispatch(markInvoiced(orderId)));
+    await employee.addEntry(orderId, { date: '2027-01-11' });
+    unwrap(await employee.dispatch(markDone(orderId)));
+    const app = await previewNextMail();
+
+    await app.pressButton('Import');
+
+    expect(screen.getByText(/After reopening, the order was marked done again/)).toBeOnTheScreen();
   });
 
   test('leads to Order detail', async () => {
