@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../components/common/EmptyState';
+import { OrderNotFoundPage } from '../components/common/OrderNotFoundPage';
 import { HandOutCard } from '../components/transfer/HandOutCard';
 import { Banner } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
@@ -26,11 +26,7 @@ export function HandOutScreen({ navigation, route }: RootScreenProps<'HandOut'>)
   const [isAsking, setIsAsking] = useState(false);
 
   if (!aggregate || !profile) {
-    return (
-      <Screen title={t('handOut.title')}>
-        <EmptyState icon="file-question-outline" title={t('errors.orderNotFound')} />
-      </Screen>
-    );
+    return <OrderNotFoundPage title={t('handOut.title')} />;
   }
 
   const { order } = aggregate;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../components/common/EmptyState';
+import { OrderNotFoundPage } from '../components/common/OrderNotFoundPage';
 import { JobSheetPreview } from '../components/signatures/jobSheet/JobSheetPreview';
 import { Button } from '../components/ui/Button';
 import { ButtonRow } from '../components/ui/ButtonRow';
@@ -10,7 +10,7 @@ import { mailJobSheet, shareJobSheet } from '../store/pdf/pdfThunks';
 import { selectOrderById, selectProfile } from '../store/selectors';
 import type { RootScreenProps } from '../types/navigation';
 
-export function JobSheetScreen({ route, navigation }: RootScreenProps<'JobSheet'>) {
+export function JobSheetScreen({ route }: RootScreenProps<'JobSheet'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
@@ -18,15 +18,7 @@ export function JobSheetScreen({ route, navigation }: RootScreenProps<'JobSheet'
   const aggregate = useAppSelector(state => selectOrderById(state, route.params.orderId));
 
   if (!aggregate || !profile) {
-    return (
-      <Screen title={t('pdf.jobSheet')}>
-        <EmptyState
-          icon="file-document-outline"
-          title={t('errors.orderNotFound')}
-          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
-        />
-      </Screen>
-    );
+    return <OrderNotFoundPage title={t('pdf.jobSheet')} />;
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { EmptyState } from '../components/common/EmptyState';
+import { OrderNotFoundPage } from '../components/common/OrderNotFoundPage';
 import { Screen } from '../components/ui/layout/Screen';
 import { LIMITS } from '../constants/limits';
 import { useAppSelector } from '../hooks/useAppStore';
@@ -11,19 +11,18 @@ import type { RootScreenProps } from '../types/navigation';
 import { type TimesDraft, TimesSentSheet } from './modals/sendTimes/TimesSentSheet';
 import { SendTimesForm } from './sendTimes/SendTimesForm';
 
-function NothingToSend({ isOrderMissing }: { isOrderMissing: boolean }) {
+function NothingToSendPage({ isOrderMissing }: { isOrderMissing: boolean }) {
   const { t } = useTranslation();
+  if (isOrderMissing) {
+    return <OrderNotFoundPage title={t('sendTimes.title')} />;
+  }
   return (
-    <Screen title={t('sendTimes.title')} contentStyle={styles.empty}>
-      {isOrderMissing ? (
-        <EmptyState icon="file-question-outline" title={t('errors.orderNotFound')} />
-      ) : (
-        <EmptyState
-          icon="check-all"
-          title={t('sendTimes.allSentTitle')}
-          message={t('sendTimes.allSentMessage')}
-        />
-      )}
+    <Screen title={t('sendTimes.title')}>
+      <EmptyState
+        icon="check-all"
+        title={t('sendTimes.allSentTitle')}
+        message={t('sendTimes.allSentMessage')}
+      />
     </Screen>
   );
 }
@@ -52,13 +51,9 @@ export function SendTimesScreen({ navigation, route }: RootScreenProps<'SendTime
           onDraftShown={setDraft}
         />
       ) : (
-        <NothingToSend isOrderMissing={orderId !== undefined} />
+        <NothingToSendPage isOrderMissing={orderId !== undefined} />
       )}
       {draft && <TimesSentSheet draft={draft} onSent={handleSent} onClose={() => setDraft(null)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
-});

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/common/EmptyState';
+import { OrderNotFoundPage } from '../components/common/OrderNotFoundPage';
 import { SignatureReview } from '../components/signatures/SignatureReview';
 import { Button } from '../components/ui/Button';
 import { FormTextField } from '../components/ui/fields/FormTextField';
@@ -45,14 +46,17 @@ export function SignatureScreen({ route, navigation }: RootScreenProps<'Signatur
   // On iOS, a stroke to the right is also the gesture for going back.
   useEffect(() => navigation.setOptions({ gestureEnabled: !isPadOpen }), [navigation, isPadOpen]);
 
-  const error = aggregate && findSigningError(aggregate.entries, aggregate.signatures);
-  if (!aggregate || !profile || error) {
+  if (!aggregate || !profile) {
+    return <OrderNotFoundPage title={t('signature.title')} />;
+  }
+  const error = findSigningError(aggregate.entries, aggregate.signatures);
+  if (error) {
     return (
       <Screen title={t('signature.title')} leading="close">
         <EmptyState
           icon="draw"
           title={t('signature.unavailableTitle')}
-          message={describeError(t, error ?? { code: 'orderNotFound' })}
+          message={describeError(t, error)}
           action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
         />
       </Screen>

@@ -1,3 +1,4 @@
+import { startTimer } from '../../src/store/timer/timerThunks';
 import type { TimeEntry } from '../../src/types/timeEntry';
 import type { BrowserPhone } from '../browser/harness/openPhone';
 import { signOrder } from '../factories/signatures';
@@ -28,6 +29,11 @@ const correctSentEntry: ChangeData = async (employee, entry) => {
   await employee.sendTimes(entry.orderId);
   const materials = [{ name: 'Grout', quantity: 2.5, unit: 'kg' }];
   await employee.editEntry(entry, { end: '15:00', note: 'North wall', materials });
+};
+
+const runTimer: ChangeData = (employee, { orderId, operationId }) => {
+  employee.services.clock.setTime('2027-01-13T16:00:00+01:00');
+  return employee.dispatch(startTimer({ orderId, operationId }));
 };
 
 const addSignature: ChangeData = (employee, entry) => signOrder(employee, entry.orderId);
@@ -67,6 +73,12 @@ defineScenario('table', withEntries(), phone => chooseFormat(phone, 'table'));
 defineScenario('correction', withEntries(correctSentEntry), openSendTimes);
 
 defineScenario('nothing-unsent', withEntries(markAllSent), openSendTimes);
+
+defineScenario(
+  'timer-running',
+  { ...withEntries(runTimer), now: '2027-01-13T16:45:00+01:00' },
+  openSendTimes,
+);
 
 defineScenario('invalid-recipient', withEntries(), async phone => {
   const { page, t } = phone;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { selectTimer } from '../../store/selectors';
+import { isEverythingSent } from '../../domain/transfer/unsentChanges';
 import type { OrderAggregate } from '../../types/order';
+import { RunningTimerBanner } from '../transfer/RunningTimerBanner';
 import { Banner } from '../ui/Banner';
 
 interface SendTimesNoticesProps {
@@ -12,21 +12,16 @@ interface SendTimesNoticesProps {
 
 export function SendTimesNotices({ orders, deferredOrderCount }: SendTimesNoticesProps) {
   const { t } = useTranslation();
-  const timerOrderId = useAppSelector(state => selectTimer(state)?.orderId);
-  const isResend = orders.every(
-    ({ summary, entries }) =>
-      summary.unsentChangeCount === 0 && entries.some(entry => entry.wasSent),
-  );
 
   return (
     <>
-      {isResend && <Banner tone="info" message={t('sendTimes.nothingUnsentHint')} />}
+      {orders.every(isEverythingSent) && (
+        <Banner tone="info" message={t('sendTimes.nothingUnsentHint')} />
+      )}
       {deferredOrderCount > 0 && (
         <Banner tone="info" message={t('sendTimes.orderLimit', { count: deferredOrderCount })} />
       )}
-      {orders.some(({ order }) => order.id === timerOrderId) && (
-        <Banner tone="warning" icon="timer-outline" message={t('sendTimes.timerRunning')} />
-      )}
+      <RunningTimerBanner orders={orders.map(({ order }) => order)} />
     </>
   );
 }

@@ -6,10 +6,10 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
 import type { OrderRecords } from '../../types/order';
 import type { Profile } from '../../types/profile';
+import { RunningTimerBanner } from '../transfer/RunningTimerBanner';
 import { JobSheetHeading } from './jobSheet/JobSheetHeading';
 import { listPartItems } from './jobSheet/jobSheetItems';
 import { JobSheetList } from './jobSheet/JobSheetList';
-import { RunningTimerNotice } from './jobSheet/RunningTimerNotice';
 
 /** What the customer signs: all of the order's entries, as the job sheet will print them. */
 export function SignatureReview({ records, profile }: { records: OrderRecords; profile: Profile }) {
@@ -25,7 +25,7 @@ export function SignatureReview({ records, profile }: { records: OrderRecords; p
 
   return (
     <JobSheetList items={items}>
-      <RunningTimerNotice order={order} />
+      <RunningTimerBanner orders={[order]} />
       <JobSheetHeading
         order={order}
         letterhead={getLetterhead(order, profile)}

@@ -1,4 +1,4 @@
-import type { OrderRecords } from '../../types/order';
+import type { OrderAggregate, OrderRecords } from '../../types/order';
 import type { Signature } from '../../types/signature';
 import type { EntryDeletion, TimeEntry } from '../../types/timeEntry';
 import { isOwnEntry, isUnsentEntry } from '../entries/entryState';
@@ -17,6 +17,11 @@ export function countUnsentNonEntryChanges({ order, signatures }: OrderRecords):
     signatures.filter(isUnsentSignature).length +
     (order.completion?.sentAt === null ? 1 : 0)
   );
+}
+
+/** True when entries were sent and nothing has changed since, so a new mail replaces a lost one. */
+export function isEverythingSent({ summary, entries }: OrderAggregate): boolean {
+  return summary.unsentChangeCount === 0 && entries.some(entry => entry.wasSent);
 }
 
 /** True when an entry was edited or deleted after it had been sent. */

@@ -12,10 +12,11 @@ export const sendTimes: typeof english = {
     includesSent_other: 'Enthält {{count}} schon gesendete Einträge',
   },
   nothingUnsentHint:
-    'Ging eine Mail verloren? Senden Sie erneut: Die Craftslip-Datei enthält alle Ihre Einträge, und das Büro zählt keinen doppelt.',
+    'Ist eine Mail nicht angekommen? Senden Sie erneut: Die Craftslip-Datei enthält alle Ihre Einträge, und das Büro zählt keinen doppelt.',
   allSentTitle: 'Alles ist gesendet',
   allSentMessage: 'Um Zeiten erneut zu senden, öffnen Sie den Auftrag und wählen „Zeiten senden“.',
-  timerRunning: 'Der laufende Timer ist nicht enthalten. Stoppen Sie ihn, um die Zeit zu senden.',
+  timerRunning:
+    'Die Stoppuhr für {{operation}} läuft noch. Ihre Zeit zählt erst nach dem Stoppen mit.',
   orderLimit_one:
     'Eine Mail fasst bis zu {{maxTransferFileCount}} Aufträge. {{count}} weiterer folgt in der nächsten Mail.',
   orderLimit_other:
@@ -33,7 +34,7 @@ export const sendTimes: typeof english = {
     hours: 'Tabelle der Stunden',
     materials: 'Tabelle des Materials',
     timesheet: 'Stundenzettel zum Drucken',
-    transfer: 'Das Büro öffnet dies in Craftslip',
+    transfer: 'Zum Öffnen in Craftslip im Büro',
   },
   showCode: 'Code zeigen',
   sendMail: 'E-Mail senden',

@@ -13,9 +13,6 @@ export const signature: typeof english = {
   save: 'Speichern',
   saved: 'Unterschrift gespeichert',
   unavailableTitle: 'Unterschrift nicht möglich',
-  timerTitle: 'Der Timer läuft noch',
-  timerMessage:
-    'Seine Zeit für {{operation}} ist nicht enthalten. Stoppen Sie zuerst den Timer, damit sie mitzählt.',
   sectionTitle_one: 'Unterschrift',
   sectionTitle_other: 'Unterschriften',
   drawingLabel: 'Unterschrift von {{name}}',

@@ -13,7 +13,7 @@ export const sendTimes = {
     'Did a mail get lost? Send again: the Craftslip file holds all your entries, and the office counts none twice.',
   allSentTitle: 'Everything is sent',
   allSentMessage: 'To send an order’s times again, open the order and choose Send times.',
-  timerRunning: 'The running timer is not included. Stop it to send its time.',
+  timerRunning: 'The running timer is not included. Stop it to add its time on {{operation}}.',
   orderLimit_one:
     'One mail holds up to {{maxTransferFileCount}} orders. {{count}} more follows in the next mail.',
   orderLimit_other:

@@ -10,8 +10,6 @@ export const signature = {
   save: 'Save signature',
   saved: 'Signature saved',
   unavailableTitle: 'This order cannot be signed',
-  timerTitle: 'The timer is still running',
-  timerMessage: 'Its time on {{operation}} is not included. Stop the timer first to include it.',
   sectionTitle_one: 'Signature',
   sectionTitle_other: 'Signatures',
   drawingLabel: 'Signature of {{name}}',

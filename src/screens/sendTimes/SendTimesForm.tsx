@@ -15,6 +15,7 @@ import { SectionHeader } from '../../components/ui/SectionHeader';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { SwitchRow } from '../../components/ui/Switch';
 import type { TimesFormat } from '../../documents/timesMail';
+import { isEverythingSent } from '../../domain/transfer/unsentChanges';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useTimesMail } from '../../hooks/useTimesMail';
@@ -44,7 +45,7 @@ export function SendTimesForm({
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const [format, setFormat] = useState<TimesFormat>('both');
-  const [includesSent, setIncludesSent] = useState(false);
+  const [includesSent, setIncludesSent] = useState(() => orders.every(isEverythingSent));
   const [isCodeVisible, setIsCodeVisible] = useState(false);
   const { context, report, mail } = useTimesMail(orders, profile, { format, includesSent });
   const { control, handleSubmit } = useRecipientForm();

@@ -61,7 +61,7 @@ test('says that the time is not included when the order’s timer runs', async (
 
   await openSignature(employee);
 
-  expect(screen.getByText(/Its time on Tiling is not included/)).toBeOnTheScreen();
+  expect(screen.getByText(/The running timer is not included.*on Tiling/)).toBeOnTheScreen();
 });
 
 test('asks for a name when it is missing', async () => {

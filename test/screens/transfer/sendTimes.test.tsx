@@ -78,6 +78,27 @@ describe('the screen', () => {
     expect(app.mailer.getLastAttachment('.whorder').text).toContain(started.entry.id);
   });
 
+  test('repeats the sent entries in the text when nothing is unsent', async () => {
+    const started = await startWithEntry();
+    await started.employee.sendTimes(started.orderId);
+    const app = await openSendTimes(started);
+
+    await app.pressButton('Send e-mail');
+
+    expect(app.mailer.getLastDraft().body).toMatch(/Replaces earlier mails.*Total 4:00 h/s);
+  });
+
+  test('includes the running time once its timer is stopped on this screen', async () => {
+    const { employee, orderId } = await startWithEntry();
+    await employee.dispatch(startTimer({ orderId, operationId: employee.getOperationId(orderId) }));
+    employee.services.clock.advanceMinutes(30);
+    const app = await openSendTimes({ employee });
+
+    await app.pressButton('Stop timer');
+
+    expect(screen.getByText('Total 4:30 h')).toBeOnTheScreen();
+  });
+
   test('says that the running timer of the order is not included', async () => {
     const { employee, orderId } = await startWithEntry();
     await employee.dispatch(startTimer({ orderId, operationId: employee.getOperationId(orderId) }));

@@ -8,11 +8,11 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useLocale } from '../../../hooks/useLocale';
 import type { OrderRecords } from '../../../types/order';
 import type { Profile } from '../../../types/profile';
+import { RunningTimerBanner } from '../../transfer/RunningTimerBanner';
 import { Banner } from '../../ui/Banner';
 import { JobSheetHeading } from './JobSheetHeading';
 import { listJobSheetItems } from './jobSheetItems';
 import { JobSheetList } from './JobSheetList';
-import { RunningTimerNotice } from './RunningTimerNotice';
 
 export function JobSheetPreview({ records, profile }: { records: OrderRecords; profile: Profile }) {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function JobSheetPreview({ records, profile }: { records: OrderRecords; p
           }}
         />
       )}
-      <RunningTimerNotice order={order} />
+      <RunningTimerBanner orders={[order]} />
       {sheet.omittedSignatures.map(coverage => (
         <Banner
           key={coverage.signature.id}
