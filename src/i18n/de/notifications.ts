@@ -8,7 +8,7 @@ export const notifications: typeof english = {
   stop: 'Stopp',
   pausedTitle: 'Pausiert bei {{elapsed}} · {{operation}}',
   questionTitle: 'Soll die Stoppuhr noch laufen?',
-  questionBody: 'Gestartet vor {{hours}} Stunden: {{operation}}, {{order}}',
+  questionBody: 'Sie läuft seit {{hours}} Stunden: {{operation}}, {{order}}',
   alertTitle: 'Die Stoppuhr wurde nicht geändert',
   alertBody: 'Tippen Sie, um sie in Craftslip zu prüfen.',
 };

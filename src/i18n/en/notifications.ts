@@ -6,7 +6,7 @@ export const notifications = {
   stop: 'Stop',
   pausedTitle: 'Paused at {{elapsed}} · {{operation}}',
   questionTitle: 'Should the timer still run?',
-  questionBody: 'It was started {{hours}} hours ago: {{operation}}, {{order}}',
+  questionBody: 'It has run for {{hours}} hours: {{operation}}, {{order}}',
   alertTitle: 'The timer was not changed',
   alertBody: 'Tap to check it in Craftslip.',
 };

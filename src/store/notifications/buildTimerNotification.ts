@@ -12,7 +12,6 @@ export function buildTimerNotification(
   timer: RunningTimer,
   order: WorkOrder,
 ): TimerNotification {
-  const startMs = Date.parse(timer.start);
   const operation = getOperationName(order, timer.operationId);
   const orderText = `${order.number} ${order.title}`;
   const common = { entryId: timer.entryId, orderId: timer.orderId, body: orderText };
@@ -28,10 +27,12 @@ export function buildTimerNotification(
       question: null,
     };
   }
+  // Counted from the start, the question could fall into a pause and never be asked.
+  const countFromEpochMs = Date.parse(timer.start) + timer.pausedSeconds * MS_PER_SECOND;
   return {
     ...common,
     title: operation,
-    countFromEpochMs: startMs + timer.pausedSeconds * MS_PER_SECOND,
+    countFromEpochMs,
     actions: [{ action: 'pause', label: t('notifications.pause') }, stopAction],
     question: {
       title: t('notifications.questionTitle'),
@@ -40,7 +41,7 @@ export function buildTimerNotification(
         operation,
         order: orderText,
       }),
-      epochMs: startMs + LONG_TIMER_HOURS * MS_PER_HOUR,
+      epochMs: countFromEpochMs + LONG_TIMER_HOURS * MS_PER_HOUR,
     },
   };
 }

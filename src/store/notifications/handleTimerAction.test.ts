@@ -41,6 +41,13 @@ describe('the timer notification', () => {
     });
   });
 
+  test('asks at 10 hours of running time when the tenth hour falls into a pause', async () => {
+    await pressAfter(9 * 60, 'pause');
+    await pressAfter(2 * 60, 'resume');
+
+    expect(getNotification()?.question?.epochMs).toBe(Date.parse('2027-01-13T20:00:00+01:00'));
+  });
+
   test('follows a change of the order’s title', async () => {
     const { operations } = phone.getOrder(orderId).order;
     const values = buildOrderFormValues({ title: 'Kitchen', operations: [...operations] });
