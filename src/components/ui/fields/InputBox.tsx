@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { sizes, spacing } from '../../../theme/metrics';
 import { fontFamilies } from '../../../theme/typography';
 import { useColors } from '../../../theme/useColors';
@@ -31,7 +31,10 @@ export function InputBox({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.accent}
+        // Android would draw this colour opaque. Its own is the theme's accent, translucent.
+        selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
+        // Also gives the number pads of iOS a button that closes them.
+        returnKeyType={inputProps.multiline ? undefined : 'done'}
         maxFontSizeMultiplier={2}
         {...inputProps}
         style={[

@@ -24,7 +24,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
       onChangeText={onChangeText}
       autoCapitalize="none"
       autoCorrect={false}
-      enterKeyHint="search"
+      returnKeyType="search"
       isFocused={isFocused}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}

@@ -88,6 +88,7 @@ export function FormScrollView({ children, style, contentStyle }: FormScrollView
       ref={scrollRef}
       style={style}
       contentContainerStyle={styles.grow}
+      alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={50}
       onLayout={handleLayout}
