@@ -5,6 +5,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Without what Hermes lacks, libraries take the same fallbacks as on a phone.
+['ListFormat', 'PluralRules', 'RelativeTimeFormat'].forEach(name =>
+  Reflect.deleteProperty(Intl, name),
+);
+['structuredClone', 'TextDecoder'].forEach(name => Reflect.deleteProperty(globalThis, name));
+
 const consoleProblems: string[] = [];
 
 function recordConsoleProblem(...values: unknown[]): void {
