@@ -2,8 +2,9 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AssignmentFields } from '../components/orderEditor/AssignmentFields';
+import { CustomerFields } from '../components/orderEditor/CustomerFields';
 import { OperationsField } from '../components/orderEditor/OperationsField';
-import { OrderDetailsFields } from '../components/orderEditor/OrderDetailsFields';
 import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/layout/Screen';
 import { findOperationRemovalError } from '../domain/orders/operations';
@@ -86,8 +87,9 @@ export function OrderEditorScreen({ navigation, route }: RootScreenProps<'OrderE
       leading="close"
       footer={<Button label={t('orderEditor.save')} onPress={handleSavePress} />}
     >
-      <OrderDetailsFields form={form} />
+      <CustomerFields form={form} />
       <OperationsField control={form.control} findRemovalError={findRemovalError} />
+      <AssignmentFields form={form} />
     </Screen>
   );
 }

@@ -25,14 +25,14 @@ export function OperationsField({ control, findRemovalError }: OperationsFieldPr
   const { createId } = useServices();
   const { showError } = useFeedback();
   const { field, fieldState } = useController({ control, name: 'operations' });
-  const [edited, setEdited] = useState<OperationInput | null>(null);
+  const [editedOperation, setEditedOperation] = useState<OperationInput | null>(null);
   const operations = field.value;
   const plannedMinutes = sumPlannedMinutes(operations);
-  const isEditedNew = !operations.some(({ id }) => id === edited?.id);
+  const isEditedNew = !operations.some(({ id }) => id === editedOperation?.id);
 
   function openNewOperation(operationCount: number) {
     if (operationCount < LIMITS.maxOperationCount) {
-      setEdited({ id: createId(), name: '', description: '', plannedHours: null });
+      setEditedOperation({ id: createId(), name: '', description: '', plannedHours: null });
     } else {
       showError({ code: 'tooManyOperations' });
     }
@@ -44,7 +44,7 @@ export function OperationsField({ control, findRemovalError }: OperationsFieldPr
         ? [...operations, saved]
         : operations.map(operation => (operation.id === saved.id ? saved : operation)),
     );
-    setEdited(null);
+    setEditedOperation(null);
   }
 
   function deleteOperation(operationId: string) {
@@ -54,7 +54,7 @@ export function OperationsField({ control, findRemovalError }: OperationsFieldPr
       return;
     }
     field.onChange(operations.filter(({ id }) => id !== operationId));
-    setEdited(null);
+    setEditedOperation(null);
   }
 
   function moveOperation(operation: OperationInput, targetIndex: number) {
@@ -79,7 +79,7 @@ export function OperationsField({ control, findRemovalError }: OperationsFieldPr
             operation={operation}
             isFirst={index === 0}
             isLast={index === operations.length - 1}
-            onPress={() => setEdited(operation)}
+            onPress={() => setEditedOperation(operation)}
             onMove={step => moveOperation(operation, index + step)}
             onDelete={() => deleteOperation(operation.id)}
           />
@@ -93,17 +93,17 @@ export function OperationsField({ control, findRemovalError }: OperationsFieldPr
         />
       </RowGroup>
       <FieldError error={fieldState.error} />
-      {edited && (
+      {editedOperation && (
         <OperationSheet
-          operation={edited}
+          operation={editedOperation}
           isNew={isEditedNew}
           onSave={saveOperation}
           onSaveAndAdd={operation => {
             saveOperation(operation);
             openNewOperation(operations.length + 1);
           }}
-          onDelete={() => deleteOperation(edited.id)}
-          onClose={() => setEdited(null)}
+          onDelete={() => deleteOperation(editedOperation.id)}
+          onClose={() => setEditedOperation(null)}
         />
       )}
     </>

@@ -23,7 +23,7 @@ export const orderEditor: typeof english = {
   save: 'Auftrag speichern',
   saved: 'Auftrag gespeichert',
   handOutAgain: 'Neu ausgeben',
-  savedAfterHandOut: 'Gespeichert. Der Mitarbeiter hat noch den alten Stand',
+  savedAfterHandOut: 'Gespeichert, aber noch nicht beim Mitarbeiter',
   operation: {
     newTitle: 'Neuer Arbeitsgang',
     editTitle: 'Arbeitsgang bearbeiten',

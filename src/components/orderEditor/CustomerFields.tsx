@@ -1,27 +1,20 @@
-import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { OrderFormValues } from '../../domain/orders/orderSchemas';
 import { matchSuggestions } from '../../domain/suggestions/suggestions';
 import { useSuggestions } from '../../hooks/useSuggestions';
-import {
-  selectCustomerSuggestions,
-  selectEmployeeSuggestions,
-} from '../../store/suggestions/suggestionSelectors';
+import { selectCustomerSuggestions } from '../../store/suggestions/suggestionSelectors';
 import { spacing } from '../../theme/metrics';
 import { Card } from '../ui/Card';
-import { DateField } from '../ui/fields/DateField';
 import { FormTextField } from '../ui/fields/FormTextField';
 
-export function OrderDetailsFields({ form }: { form: UseFormReturn<OrderFormValues> }) {
+/** The order's title, and whom and where the work is for. */
+export function CustomerFields({ form }: { form: UseFormReturn<OrderFormValues> }) {
   const { t } = useTranslation();
   const { control, getValues, setFocus, setValue } = form;
   const customers = useSuggestions(selectCustomerSuggestions);
-  const employees = useSuggestions(selectEmployeeSuggestions);
-  const [customerName, assigneeName] = useWatch({
-    control,
-    name: ['customerName', 'assigneeName'],
-  });
+  const customerName = useWatch({ control, name: 'customerName' });
 
   function fillField(name: 'customerName' | 'siteAddress' | 'customerPhone', text: string) {
     setValue(name, text, { shouldDirty: true, shouldValidate: true });
@@ -79,38 +72,6 @@ export function OrderDetailsFields({ form }: { form: UseFormReturn<OrderFormValu
         placeholder={t('orderEditor.optional')}
         inputMode="tel"
         returnKeyType="done"
-      />
-      <Controller
-        control={control}
-        name="dueDate"
-        render={({ field, fieldState }) => (
-          <DateField
-            label={t('orderEditor.dueDate')}
-            placeholder={t('common.none')}
-            value={field.value}
-            onChange={field.onChange}
-            onClear={() => field.onChange(null)}
-            error={fieldState.error}
-          />
-        )}
-      />
-      <FormTextField
-        control={control}
-        name="assigneeName"
-        label={t('orderEditor.assignee')}
-        icon="account-hard-hat-outline"
-        autoCapitalize="words"
-        autoCorrect={false}
-        suggestions={matchSuggestions(employees, assigneeName)}
-        {...focusOnSubmit('notes')}
-      />
-      <FormTextField
-        control={control}
-        name="notes"
-        label={t('orderEditor.notes')}
-        placeholder={t('orderEditor.notesPlaceholder')}
-        hint={t('orderEditor.notesHint')}
-        multiline
       />
     </Card>
   );
