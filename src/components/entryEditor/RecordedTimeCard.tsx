@@ -1,7 +1,8 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { calculateDurationMinutes, calculateWorkedMinutes } from '../../domain/duration';
-import { resolveEntryTimes, type EntryFormValues } from '../../domain/entries/entryForm';
+import type { EntryFormValues } from '../../domain/entries/entryForm';
+import { resolveEntryTimes } from '../../domain/entries/resolveEntryForm';
 import { formatMinutes } from '../../domain/time/durationText';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';

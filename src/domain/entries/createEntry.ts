@@ -2,7 +2,7 @@ import type { EntryContent, TimeEntry } from '../../types/timeEntry';
 import { calculateDurationMinutes } from '../duration';
 import { toUtcTimestamp } from '../time/timestamps';
 
-export type EntryIdentity = Pick<TimeEntry, 'id' | 'orderId' | 'source'>;
+type EntryIdentity = Pick<TimeEntry, 'id' | 'orderId' | 'source'>;
 
 /** Copies exactly the content fields, in a fixed order. */
 export function pickEntryContent(content: EntryContent): EntryContent {

@@ -13,7 +13,7 @@ import { getLocalDate, getLocalTime, toEpochMinutes } from '../time/timestamps';
 /** UTC offsets differ by up to 26 hours, so one instant can be written on dates this far apart. */
 const DATE_MARGIN_DAYS = 2;
 
-export interface WorkInterval {
+interface WorkInterval {
   /** The id of the entry, which does not overlap itself. */
   id: string;
   employeeName: string;

@@ -14,11 +14,12 @@ import { canRecordTime } from '../orders/orderStatus';
 import { planChange, requireProfile, type Plan, type PlanContext } from '../plan';
 import { MS_PER_SECOND } from '../time/calendar';
 import { createEntry, hasEqualContent, replaceEntryContent } from './createEntry';
-import { resolveEntryContent, type EntryFormValues } from './entryForm';
+import type { EntryFormValues } from './entryForm';
+import { resolveEntryContent } from './resolveEntryForm';
 import { isOwnEntry, isReadOnlyEntry } from './entryState';
 import { findOverlapError } from './overlap';
 
-export interface EntryReference {
+interface EntryReference {
   orderId: string;
   entryId: string;
 }

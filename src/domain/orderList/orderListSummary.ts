@@ -40,7 +40,7 @@ export function sumOwnMinutes(orders: readonly OrderAggregate[], today: IsoDate)
   };
 }
 
-export interface LastWork {
+interface LastWork {
   order: WorkOrder;
   entry: TimeEntry;
 }

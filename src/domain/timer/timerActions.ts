@@ -3,7 +3,8 @@ import type { EntryContent, TimeEntry } from '../../types/timeEntry';
 import type { RunningTimer, TimerTarget } from '../../types/timer';
 import { fail, succeed } from '../../utils/result';
 import { createEntry } from '../entries/createEntry';
-import { resolveEntryContent, type EntryFormValues } from '../entries/entryForm';
+import type { EntryFormValues } from '../entries/entryForm';
+import { resolveEntryContent } from '../entries/resolveEntryForm';
 import { findOverlappingEntry } from '../entries/overlap';
 import { planInsertEntry } from '../entries/saveEntry';
 import { planChange, type Plan, type PlanContext } from '../plan';
@@ -14,7 +15,7 @@ import { createTimer, getStoppedContent, toTimerContent } from './timerState';
 const MAX_PAUSE_MS = 4 * MS_PER_HOUR;
 
 /** With `needsReview` nothing changed: the timer runs until its entry is saved or discarded. */
-export type StopOutcome =
+type StopOutcome =
   { status: 'saved'; entry: TimeEntry } | { status: 'needsReview'; reason: AppError };
 
 export type ResumeOutcome = StopOutcome | { status: 'resumed' };

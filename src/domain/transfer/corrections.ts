@@ -1,7 +1,7 @@
 import type { EntryContent, TimeEntry } from '../../types/timeEntry';
 import { calculateDurationMinutes } from '../duration';
 import { createEntry, replaceEntryContent } from '../entries/createEntry';
-import { toDurationOnlyStart } from '../entries/entryForm';
+import { toDurationOnlyStart } from '../entries/resolveEntryForm';
 import { isReadOnlyEntry, sumDurationMinutes } from '../entries/entryState';
 import { subtractMaterials } from '../entries/materials';
 import type { PlanContext } from '../plan';

@@ -5,7 +5,7 @@ import type { EntryContent } from '../../types/timeEntry';
 import type { TransferEntry } from '../../types/transfer';
 import { fail, succeed } from '../../utils/result';
 import { findDurationError } from '../duration';
-import { toDurationOnlyStart } from '../entries/entryForm';
+import { toDurationOnlyStart } from '../entries/resolveEntryForm';
 import { normalizeTimestamp } from '../time/importedTimestamp';
 
 /** Converts the entry at `index` of a payload to the stored form, and checks its duration. */
