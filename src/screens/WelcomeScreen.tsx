@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DamagedRecordsBanner } from '../components/common/DamagedRecordsBanner';
 import { RestoreButton } from '../components/dataExport/RestoreButton';
 import { Button } from '../components/ui/Button';
@@ -40,18 +40,24 @@ export function WelcomeScreen() {
         {t('welcome.headline')}
       </Text>
       <Text variant="input" color="secondaryText">
-        {t('welcome.promise')}
+        {t('welcome.description')}
       </Text>
       <DamagedRecordsBanner />
       <Field label={t('welcome.roleQuestion')} error={roleState.error}>
-        <FieldRow>
-          <RoleCard value="office" isSelected={role.value === 'office'} onSelect={role.onChange} />
-          <RoleCard
-            value="employee"
-            isSelected={role.value === 'employee'}
-            onSelect={role.onChange}
-          />
-        </FieldRow>
+        <View role="radiogroup" aria-label={t('welcome.roleQuestion')}>
+          <FieldRow>
+            <RoleCard
+              value="office"
+              isSelected={role.value === 'office'}
+              onSelect={role.onChange}
+            />
+            <RoleCard
+              value="employee"
+              isSelected={role.value === 'employee'}
+              onSelect={role.onChange}
+            />
+          </FieldRow>
+        </View>
       </Field>
       <FormTextField
         control={control}

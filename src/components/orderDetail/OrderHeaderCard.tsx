@@ -14,7 +14,7 @@ import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ExpandableText } from './ExpandableText';
-import { OrderFact } from './OrderFact';
+import { OrderAttribute } from './OrderAttribute';
 
 const MAX_LARGE_TITLE_LENGTH = 40;
 
@@ -49,8 +49,8 @@ export function OrderHeaderCard({ order }: { order: WorkOrder }) {
         {order.title}
       </Text>
       <View style={styles.body}>
-        <View style={styles.facts}>
-          <OrderFact
+        <View style={styles.attributes}>
+          <OrderAttribute
             icon="account-outline"
             text={[customerName, customerPhone].filter(Boolean).join('\n')}
           />
@@ -61,7 +61,7 @@ export function OrderHeaderCard({ order }: { order: WorkOrder }) {
               onPress={() => openApp('openMap', siteAddress)}
               style={styles.link}
             >
-              <OrderFact
+              <OrderAttribute
                 icon="map-marker-outline"
                 text={siteAddress}
                 color="primary"
@@ -70,7 +70,7 @@ export function OrderHeaderCard({ order }: { order: WorkOrder }) {
             </Touchable>
           )}
           {dueDate !== null && (
-            <OrderFact
+            <OrderAttribute
               icon="calendar-blank-outline"
               text={dueTexts.filter(Boolean).join('\n')}
               color={isOverdue ? 'error' : undefined}
@@ -78,7 +78,7 @@ export function OrderHeaderCard({ order }: { order: WorkOrder }) {
             />
           )}
           {assigneeName !== '' && (
-            <OrderFact
+            <OrderAttribute
               icon="account-hard-hat-outline"
               text={t('orderDetail.assignee', { name: assigneeName })}
             />
@@ -106,7 +106,7 @@ export function OrderHeaderCard({ order }: { order: WorkOrder }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   body: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  facts: { flex: 1, gap: 6 },
+  attributes: { flex: 1, gap: 6 },
   // The target reaches over the plain lines above and below it.
   link: {
     zIndex: 1,

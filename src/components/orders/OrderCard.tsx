@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { countOverdueDays } from '../../domain/orders/dueDate';
 import { isOverPlan } from '../../domain/orders/operationProgress';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -12,6 +12,9 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
 import { formatRecordedHours, RecordedHours } from './RecordedHours';
+
+/** With less room for the order's number, the status moves beneath it. */
+const MIN_REFERENCE_WIDTH = 100;
 
 interface OrderCardProps {
   aggregate: OrderAggregate;
@@ -30,6 +33,7 @@ export const OrderCard = memo(function OrderCardContent({
 }: OrderCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const overdueDayCount = countOverdueDays(order, useToday());
   const { recordedMinutes, plannedMinutes } = summary;
   const isOverdue = overdueDayCount > 0;
@@ -47,7 +51,11 @@ export const OrderCard = memo(function OrderCardContent({
   return (
     <Card label={label.join(', ')} onPress={() => onPress(order.id)} style={styles.card}>
       <View style={styles.row}>
-        <Text variant="label" numberOfLines={1} style={styles.reference}>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          style={[styles.reference, { flexBasis: MIN_REFERENCE_WIDTH * fontScale }]}
+        >
           {reference}
         </Text>
         <StatusPill status={order.status} />
@@ -89,7 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  reference: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  reference: { flexGrow: 1, flexShrink: 1 },
   figures: { marginTop: 6 },
   progress: { marginTop: spacing.xs },
 });

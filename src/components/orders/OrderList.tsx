@@ -1,11 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { StatusFilter } from '../../domain/orderList/filterOrders';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectListedOrders, selectStatusCounts } from '../../store/orderList/orderListSelectors';
 import { spacing } from '../../theme/metrics';
+import type { OrderAggregate } from '../../types/order';
 import { DamagedRecordsBanner } from '../common/DamagedRecordsBanner';
 import { EmptyState } from '../common/EmptyState';
 import { ExportReminderBanner } from '../dataExport/ExportReminderBanner';
@@ -23,23 +24,31 @@ export function OrderList({ isOffice }: { isOffice: boolean }) {
   const [filter, setFilter] = useState<StatusFilter>('all');
   const orders = useAppSelector(state => selectListedOrders(state, query, filter));
   const counts = useAppSelector(state => selectStatusCounts(state, query));
+  const listRef = useRef<FlatList<OrderAggregate>>(null);
+  useScrollToTop(listRef);
   const openOrder = useCallback(
     (orderId: string) => navigation.navigate('OrderDetail', { orderId }),
     [navigation],
   );
 
-  function showOrders(nextFilter: StatusFilter) {
+  function showAllOrders() {
     setQuery('');
-    setFilter(nextFilter);
+    setFilter('all');
   }
 
+  const summaryCard = isOffice ? (
+    <OfficeSummaryCard onPress={() => setFilter('done')} />
+  ) : (
+    <EmployeeSummaryCard />
+  );
   const isOnlyArchived = filter === 'all' && counts.archived > 0;
   const emptyAction = isOnlyArchived
     ? { label: t('orders.noMatch.showArchived'), onPress: () => setFilter('archived') }
-    : { label: t('orders.noMatch.showAll'), onPress: () => showOrders('all') };
+    : { label: t('orders.noMatch.showAll'), onPress: showAllOrders };
 
   return (
     <FlatList
+      ref={listRef}
       data={orders}
       keyExtractor={({ order }) => order.id}
       renderItem={({ item }) => (
@@ -49,11 +58,8 @@ export function OrderList({ isOffice }: { isOffice: boolean }) {
         <View style={styles.header}>
           <DamagedRecordsBanner />
           <ExportReminderBanner />
-          {isOffice ? (
-            <OfficeSummaryCard onPress={() => showOrders('done')} />
-          ) : (
-            <EmployeeSummaryCard />
-          )}
+          {/* A search needs the room for its results above the keyboard. */}
+          {query === '' && summaryCard}
           <SearchField label={t('orders.search')} value={query} onChangeText={setQuery} />
           <StatusChips counts={counts} value={filter} onChange={setFilter} />
         </View>

@@ -1,21 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
+import { ORDER_STATUSES } from '../../constants/orderStatuses';
 import type { StatusCounts, StatusFilter } from '../../domain/orderList/filterOrders';
 import { spacing } from '../../theme/metrics';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 
-const FILTERS: readonly StatusFilter[] = [
-  'all',
-  'draft',
-  'handed_out',
-  'received',
-  'in_progress',
-  'done',
-  'invoiced',
-  'archived',
-];
+const FILTERS: readonly StatusFilter[] = ['all', ...ORDER_STATUSES];
 
 const SELECTED_CHIP_INSET = 4 * spacing.xxl;
 

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { LIMITS } from '../../constants/limits';
+import { ORDER_STATUSES } from '../../constants/orderStatuses';
 import { breakSchema, entryNoteSchema } from '../entries/entrySchemas';
 import { materialSchema } from '../entries/materials';
 import {
@@ -14,15 +15,7 @@ import { storedLocalTimestampSchema, storedUtcTimestampSchema } from './storedTi
 
 const optionalTimestampSchema = v.nullable(storedUtcTimestampSchema);
 
-const statusSchema = v.picklist([
-  'draft',
-  'handed_out',
-  'received',
-  'in_progress',
-  'done',
-  'invoiced',
-  'archived',
-]);
+const statusSchema = v.picklist(ORDER_STATUSES);
 
 /** The editor's limits on operations do not apply: imports add some, and a recovered order can have none. */
 export const orderSchema = v.object({

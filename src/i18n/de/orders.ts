@@ -4,7 +4,7 @@ export const orders: typeof english = {
   title: 'Aufträge',
   search: 'Auftrag, Kunde, Baustelle',
   create: 'Auftrag anlegen',
-  scanOrImport: 'Scannen oder importieren',
+  scanOrImport: 'Auftrag importieren',
   noDueDate: 'Kein Termin',
   ofPlanned: 'von {{duration}} h',
   readyToInvoice: 'Abzurechnen',

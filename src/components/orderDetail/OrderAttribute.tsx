@@ -7,14 +7,14 @@ import { Text } from '../ui/Text';
 
 const LINE_HEIGHT = 21;
 
-interface OrderFactProps {
+interface OrderAttributeProps {
   icon: IconName;
   text: string;
   color?: ColorRole;
   weight?: FontWeight;
 }
 
-export function OrderFact({ icon, text, color, weight }: OrderFactProps) {
+export function OrderAttribute({ icon, text, color, weight }: OrderAttributeProps) {
   const firstLineHeight = LINE_HEIGHT * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
