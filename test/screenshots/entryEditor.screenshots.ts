@@ -98,3 +98,49 @@ defineScenario(
   { data: createForgottenTimerData, now: '2027-01-13T07:00:00+01:00' },
   ({ page, t }) => page.getByRole('button', { name: t('timer.stop') }).click(),
 );
+
+defineScenario('time-missing', { data: 'employee' }, async phone => {
+  await openEditor(phone, phone.t('orderDetail.actions.addEntry'));
+  await pressButtons(phone, phone.t('entryEditor.save'));
+});
+
+defineScenario('break-too-long', { data: createEmployeeData }, async phone => {
+  await openEditor(phone, '22:00');
+  await phone.page.getByLabel(phone.t('entryEditor.customBreak')).fill('300');
+  await pressButtons(phone, phone.t('entryEditor.save'));
+});
+
+defineScenario('duration-too-long', { data: createEmployeeData }, async phone => {
+  const { page, t } = phone;
+  await openEditor(phone, '08:00');
+  await page.getByRole('radio', { name: t('entryEditor.modes.duration') }).click();
+  await page.getByRole('textbox', { name: t('entryEditor.duration') }).fill('25:00');
+  await pressButtons(phone, t('entryEditor.save'));
+});
+
+defineScenario(
+  'timer-overlap',
+  { data: 'employee', now: '2027-01-13T13:00:00+01:00' },
+  async phone => {
+    const { t, evaluate } = phone;
+    await evaluate(({ services }) => services.clock.advanceMinutes(-90));
+    await pressButtons(phone, new RegExp(t('orders.continue', { operation: 'Tiling' })));
+    await evaluate(({ services }) => services.clock.advanceMinutes(90));
+    await pressButtons(phone, t('timer.stop'), t('entryEditor.save'));
+  },
+);
+
+defineScenario('material-errors', { data: createEmployeeData }, async phone => {
+  const { page, t } = phone;
+  await openEditor(phone, '08:00');
+  await pressButtons(phone, t('materials.add'));
+  await page.getByLabel(t('materials.quantity')).fill('1,250');
+  await pressButtons(phone, t('common.add'));
+});
+
+defineScenario('write-failed', { data: createEmployeeData }, async phone => {
+  await openEditor(phone, '08:00');
+  await phone.page.getByLabel(phone.t('entryEditor.note')).fill('North wall');
+  await phone.evaluate(({ services }) => services.keyValueStore.failNextWrite());
+  await pressButtons(phone, phone.t('entryEditor.save'));
+});

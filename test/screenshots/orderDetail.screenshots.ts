@@ -140,6 +140,11 @@ defineOrderScenario('archived', office, 'Garden wall', async phone => {
   await pressButtons(phone, phone.t('orderDetail.actions.archive'));
 });
 
+defineOrderScenario('employee-archived', employee, 'Roof repair', async phone => {
+  await chooseFromMenu(phone, phone.t('orderDetail.actions.archive'));
+  await pressButtons(phone, phone.t('orderDetail.actions.archive'));
+});
+
 defineOrderScenario('delete', office, 'Roof repair', phone =>
   chooseFromMenu(phone, phone.t('orderDetail.actions.delete')),
 );

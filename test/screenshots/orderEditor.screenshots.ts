@@ -36,6 +36,15 @@ defineScenario('errors', { data: 'office' }, async phone => {
   await phone.page.getByRole('button', { name: phone.t('orderEditor.save') }).click();
 });
 
+defineScenario('invalid-values', { data: 'office' }, async phone => {
+  const { page, t } = phone;
+  await openNewOrder(phone);
+  await page.getByLabel(t('orderEditor.title'), { exact: true }).fill('Guest bathroom '.repeat(6));
+  await page.getByLabel(t('orderEditor.customer'), { exact: true }).fill('Kim Larsen');
+  await page.getByLabel(t('orderEditor.customerPhone')).fill('ask Kim');
+  await page.getByRole('button', { name: t('orderEditor.save') }).click();
+});
+
 defineScenario('due-date', { data: 'office' }, async phone => {
   await openNewOrder(phone);
   await phone.page.getByRole('button', { name: `${phone.t('orderEditor.dueDate')},` }).click();

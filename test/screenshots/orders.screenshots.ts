@@ -24,6 +24,12 @@ defineScenario('welcome-errors', { data: 'fresh' }, async ({ page, t }) => {
   await page.getByRole('button', { name: t('welcome.start') }).click();
 });
 
+defineScenario('welcome-name-too-long', { data: 'fresh' }, async ({ page, t }) => {
+  await page.getByRole('radio', { name: t('common.roles.employee') }).click();
+  await page.getByLabel(t('welcome.name')).fill('Maximiliane Theresa von Hohenberg-Schwarzenau');
+  await page.getByRole('button', { name: t('welcome.start') }).click();
+});
+
 defineScenario('office', { data: 'office' }, async () => {});
 
 defineScenario('employee', { data: 'employee' }, async () => {});
@@ -44,6 +50,10 @@ defineScenario(
 
 defineScenario('ready-to-invoice', { data: 'office' }, async ({ page, t }) => {
   await page.getByRole('button', { name: t('orders.readyToInvoice') }).click();
+});
+
+defineScenario('search', { data: 'employee' }, async ({ page }) => {
+  await page.getByRole('searchbox').fill('leak');
 });
 
 defineScenario('no-match', { data: 'office' }, async ({ page }) => {
