@@ -4,6 +4,7 @@ import { ALL_HOURS_FILTER } from '../domain/hours/filterEntries';
 import { buildHoursBook } from '../domain/hours/hoursBook';
 import { addDays } from '../domain/time/calendar';
 import { getTranslator } from '../i18n/translator';
+import { markInvoiced } from '../store/orders/orderThunks';
 import type { HoursFilter } from '../types/hours';
 import type { Language } from '../types/profile';
 import { buildReportMail, MAX_SECTION_LINE_COUNT } from './reportMail';
@@ -53,6 +54,13 @@ test('summarises a week by employee, order and day', async () => {
     '2027-01-11: 1:07 h (1.12)',
     '2027-01-12: 2:00 h (2.00)',
   ]);
+});
+
+test('says "invoiced" of a subtotal that has nothing left to invoice', async () => {
+  await office.addEntry(orderId, { employeeName: 'Alex' });
+  await office.dispatch(markInvoiced(orderId));
+
+  expect(buildMail().body).toContain('Alex: 4:00 h (4.00), invoiced');
 });
 
 test('names the customer, the operations and what is invoiced when one order is selected', async () => {

@@ -61,9 +61,11 @@ function listSections(book: HoursBook, filter: HoursFilter, context: TextContext
   function formatSubtotal(label: string, { minutes, uninvoicedMinutes }: Subtotal): string {
     const line = formatLine(label, minutes);
     const duration = t('common.hours', { duration: formatMinutes(uninvoicedMinutes) });
-    return minutes === uninvoicedMinutes
-      ? line
-      : `${line}, ${t('hours.partNotInvoiced', { duration })}`;
+    const invoicingText =
+      uninvoicedMinutes === 0
+        ? t('report.mail.invoiced')
+        : t('hours.partNotInvoiced', { duration });
+    return minutes === uninvoicedMinutes ? line : `${line}, ${invoicingText}`;
   }
 
   function formatMaterial(material: Material): string {

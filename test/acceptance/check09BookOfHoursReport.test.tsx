@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import Papa from 'papaparse';
 import { startOfficePhone } from '../factories/testPhone';
-import { openHours, pressControl } from '../screens/hours/openHours';
+import { pressControl } from '../pressControl';
+import { openHours } from '../screens/hours/openHours';
 
 /** Rounding each 20-minute entry on its own would give 0.33 four times, and a sum of 5.32. */
 async function openBookOfThisWeek() {
@@ -38,8 +39,8 @@ test('Send report attaches a CSV whose hours sum equals the shown total', async 
   const app = await openBookOfThisWeek();
   expect(screen.getByText('5:20 h')).toBeOnTheScreen();
 
-  await pressControl(app, 'button', 'Send report');
-  await pressControl(app, 'button', 'Send e-mail');
+  await pressControl('Send report');
+  await pressControl('Send e-mail');
 
   expect(screen.getByText('5:20 h (5.33)')).toBeOnTheScreen();
   expect(sumHoursColumn(app.services.mailer.getLastAttachment('.csv').text)).toBe('5.33');

@@ -62,6 +62,12 @@ export function RestoreSheet({ dataExport, onConfirm, onClose }: RestoreSheetPro
         />
       )}
       {discardsTimer && <Banner tone="error" message={t('dataExport.restore.timerDiscarded')} />}
+      {damageCount > 0 && (
+        <Banner
+          tone="error"
+          message={t('dataExport.restore.damagedRecords', { count: damageCount })}
+        />
+      )}
       <Text variant="label">{t('dataExport.restore.content')}</Text>
       <FigureTiles
         figures={[
@@ -71,12 +77,6 @@ export function RestoreSheet({ dataExport, onConfirm, onClose }: RestoreSheetPro
           toCountFigure('reminders', reminders.length),
         ]}
       />
-      {damageCount > 0 && (
-        <Banner
-          tone="error"
-          message={t('dataExport.restore.damagedRecords', { count: damageCount })}
-        />
-      )}
       {timer && !discardsTimer && (
         <Banner tone="info" icon="timer-outline" message={t('dataExport.restore.timerKept')} />
       )}

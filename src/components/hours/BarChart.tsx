@@ -8,8 +8,10 @@ const PLOT_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 4;
 const LABEL_HEIGHT = 18;
 const LABEL_WIDTH = 72;
-const LABEL_CHARACTER_WIDTH = 6.4;
 const MAX_LABEL_COUNT = 7;
+
+/** A little over the mean, which leaves a gap between labels. */
+const LABEL_CHARACTER_WIDTH = 7.2;
 
 /** The largest scale at which a narrow phone has room for seven weekdays. */
 const MAX_LABEL_SCALE = 1.5;
@@ -55,7 +57,7 @@ export function BarChart({ bars, description }: BarChartProps) {
   /** Returns the number of columns that each of `labels` needs. */
   function getLabelStep(labels: readonly string[]): number {
     const maxLength = Math.max(...labels.map(label => label.length));
-    const labelWidth = maxLength * LABEL_CHARACTER_WIDTH * scale + spacing.xs;
+    const labelWidth = maxLength * LABEL_CHARACTER_WIDTH * scale;
     return Math.ceil(bars.length / Math.min(MAX_LABEL_COUNT, plotWidth / labelWidth));
   }
 

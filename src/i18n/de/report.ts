@@ -16,6 +16,7 @@ export const report: typeof english = {
     heading: 'Stundenbericht {{dates}}',
     customer: 'Kunde: {{name}}',
     site: 'Einsatzort: {{address}}',
+    invoiced: 'abgerechnet',
     byDay: 'Nach Tag',
     moreLines: '… und {{omittedCount}} weitere in der Tabelle im Anhang',
     partOfOrder: 'Dies ist ein Teil des Auftrags, der insgesamt {{hours}} hat.',

@@ -14,6 +14,7 @@ export const report = {
     heading: 'Hours report {{dates}}',
     customer: 'Customer: {{name}}',
     site: 'Site: {{address}}',
+    invoiced: 'invoiced',
     byDay: 'By day',
     moreLines: '… and {{omittedCount}} more in the attached table',
     partOfOrder: 'This is part of the order, which has {{hours}} in all.',

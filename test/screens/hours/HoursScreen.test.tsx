@@ -7,17 +7,17 @@ import {
   startPhonesWithOrder,
 } from '../../factories/testPhone';
 import { confirmDateRange } from '../../pickers';
-import type { RenderedApp } from '../../renderApp';
-import { openHours, pressControl, startOfficeWithHours } from './openHours';
+import { chooseFromMenu, pressControl } from '../../pressControl';
+import { openHours, startOfficeWithHours } from './openHours';
 
 async function openBook() {
   const { office, ...orderIds } = await startOfficeWithHours();
   return { app: await openHours(office), ...orderIds };
 }
 
-async function chooseOption(app: RenderedApp, chipName: string | RegExp, optionName: RegExp) {
-  await pressControl(app, 'button', chipName);
-  await pressControl(app, 'radio', optionName);
+async function chooseOption(chipName: string | RegExp, optionName: RegExp) {
+  await pressControl(chipName);
+  await pressControl(optionName, 'radio');
 }
 
 describe('periods', () => {
@@ -36,24 +36,24 @@ describe('periods', () => {
   });
 
   test('shows the week before when Previous week is pressed', async () => {
-    const { app } = await openBook();
+    await openBook();
 
-    await pressControl(app, 'button', 'Previous week');
+    await pressControl('Previous week');
 
     expect(screen.getByLabelText('Week 1 · 4–10 Jan, Total 4:00 h')).toBeOnTheScreen();
   });
 
   test('heads each week with its total when Month is chosen', async () => {
-    const { app } = await openBook();
+    await openBook();
 
-    await chooseOption(app, 'Period: Week', /^Month/);
+    await chooseOption('Period: Week', /^Month/);
 
     expect(screen.getByRole('heading', { name: 'Week 1 · 4–10 Jan' })).toHaveTextContent(/4:00 h$/);
   });
 
   test('includes the last day of a chosen date range', async () => {
-    const { app } = await openBook();
-    await chooseOption(app, 'Period: Week', /^Date range/);
+    await openBook();
+    await chooseOption('Period: Week', /^Date range/);
 
     confirmDateRange({ firstDate: '2027-01-05', lastDate: '2027-01-11' });
 
@@ -65,10 +65,10 @@ describe('periods', () => {
     const orderId = await office.createOrder();
     await office.addEntry(orderId, { date: '2026-12-31' });
     await office.addEntry(orderId, { date: '2027-01-02' });
-    const app = await openHours(office);
+    await openHours(office);
 
-    await pressControl(app, 'button', 'Previous week');
-    await pressControl(app, 'button', 'Previous week');
+    await pressControl('Previous week');
+    await pressControl('Previous week');
 
     expect(
       screen.getByLabelText('Week 53 · 28 Dec 2026 – 3 Jan 2027, Total 8:00 h'),
@@ -78,18 +78,18 @@ describe('periods', () => {
 
 describe('filters', () => {
   test('totals one employee when that employee is chosen', async () => {
-    const { app } = await openBook();
+    await openBook();
 
-    await chooseOption(app, 'Everyone', /^Alex/);
+    await chooseOption('Everyone', /^Alex/);
 
     expect(screen.getByLabelText(/Total 1:27 h/)).toBeOnTheScreen();
   });
 
   test('totals everyone again when the employee filter is removed', async () => {
-    const { app } = await openBook();
-    await chooseOption(app, 'Everyone', /^Alex/);
+    await openBook();
+    await chooseOption('Everyone', /^Alex/);
 
-    await pressControl(app, 'button', 'Remove filter Alex');
+    await pressControl('Remove filter Alex');
 
     expect(screen.getByLabelText(/Total 3:27 h/)).toBeOnTheScreen();
   });
@@ -97,33 +97,33 @@ describe('filters', () => {
   test('omits invoiced entries when Not invoiced is on', async () => {
     const { office, bathroomId } = await startOfficeWithHours();
     await office.dispatch(markInvoiced(bathroomId));
-    const app = await openHours(office);
+    await openHours(office);
 
-    await pressControl(app, 'button', 'Not invoiced');
+    await pressControl('Not invoiced');
 
     expect(screen.getByLabelText(/Total 0:20 h/)).toBeOnTheScreen();
   });
 
   test('warns when the period hides entries of the chosen order', async () => {
-    const { app } = await openBook();
+    await openBook();
 
-    await chooseOption(app, 'All orders', /^Bathroom renovation/);
+    await chooseOption('All orders', /^Bathroom renovation/);
 
     expect(screen.getByText(/The whole order has 7:07 h/)).toBeOnTheScreen();
   });
 
   test('totals all entries of the order when Show the whole order is pressed', async () => {
-    const { app } = await openBook();
-    await chooseOption(app, 'All orders', /^Bathroom renovation/);
+    await openBook();
+    await chooseOption('All orders', /^Bathroom renovation/);
 
-    await pressControl(app, 'button', 'Show the whole order');
+    await pressControl('Show the whole order');
 
     expect(screen.getByLabelText('5–12 Jan, Total 7:07 h')).toBeOnTheScreen();
   });
 
   test('removes the order filter when that order is deleted', async () => {
     const { app, roofId } = await openBook();
-    await chooseOption(app, 'All orders', /^Roof repair/);
+    await chooseOption('All orders', /^Roof repair/);
 
     await act(() => app.store.dispatch(deleteOrder(roofId)));
 
@@ -132,28 +132,27 @@ describe('filters', () => {
 });
 
 describe('opened from an order', () => {
-  async function showBathroomInBook(app: RenderedApp) {
-    await pressControl(app, 'tab', 'Orders');
-    await pressControl(app, 'button', /Bathroom renovation/);
-    await pressControl(app, 'button', 'More actions');
-    await pressControl(app, 'button', 'Show in book of hours');
+  async function showBathroomInBook() {
+    await pressControl('Orders', 'tab');
+    await pressControl(/Bathroom renovation/);
+    await chooseFromMenu('Show in book of hours');
   }
 
   test('totals all entries of the order, whatever filter was set before', async () => {
-    const { app } = await openBook();
-    await chooseOption(app, 'Everyone', /^Sam/);
+    await openBook();
+    await chooseOption('Everyone', /^Sam/);
 
-    await showBathroomInBook(app);
+    await showBathroomInBook();
 
     expect(screen.getByLabelText('5–12 Jan, Total 7:07 h')).toBeOnTheScreen();
   });
 
   test('filters by the order again after its filter was removed', async () => {
-    const { app } = await openBook();
-    await showBathroomInBook(app);
-    await pressControl(app, 'button', 'Remove filter WO-0001');
+    await openBook();
+    await showBathroomInBook();
+    await pressControl('Remove filter WO-0001');
 
-    await showBathroomInBook(app);
+    await showBathroomInBook();
 
     expect(screen.getByRole('button', { name: 'Remove filter WO-0001' })).toBeOnTheScreen();
   });
@@ -161,26 +160,26 @@ describe('opened from an order', () => {
 
 describe('entries', () => {
   test('shows the stored entry when its row is pressed', async () => {
-    const { app } = await openBook();
+    await openBook();
 
-    await pressControl(app, 'button', 'Tiling, WO-0001 · Alex · 08:00–09:07, 1:07');
+    await pressControl('Tiling, WO-0001 · Alex · 08:00–09:07, 1:07');
 
     expect(screen.getByDisplayValue('Key under the mat')).toBeOnTheScreen();
   });
 
   test('shows an entry that was saved while another tab was open', async () => {
     const { app, roofId } = await openBook();
-    await pressControl(app, 'tab', 'Orders');
+    await pressControl('Orders', 'tab');
     await act(() => app.addEntry(roofId, { manualMinutes: '1:00' }));
 
-    await pressControl(app, 'tab', 'Hours');
+    await pressControl('Hours', 'tab');
 
     expect(screen.getByLabelText(/Total 4:27 h/)).toBeOnTheScreen();
   });
 
   test('keeps its old total while another tab is open', async () => {
     const { app, roofId } = await openBook();
-    await pressControl(app, 'tab', 'Orders');
+    await pressControl('Orders', 'tab');
 
     await act(() => app.addEntry(roofId, { manualMinutes: '1:00' }));
 
@@ -192,9 +191,9 @@ describe('entries', () => {
     await office.addEntry(await office.createOrder({ title: 'Roof' }), { employeeName: 'alex' });
     await employee.addEntry(orderId, { start: '11:00', end: '13:00' });
     await office.importText(await employee.sendTimes(orderId));
-    const app = await openHours(office);
+    await openHours(office);
 
-    await chooseOption(app, 'All orders', /^Roof/);
+    await chooseOption('All orders', /^Roof/);
 
     expect(screen.getByRole('button', { name: /Overlaps another entry/ })).toBeOnTheScreen();
   });
@@ -210,26 +209,26 @@ describe('entries', () => {
 
 describe('totals', () => {
   test('shows the subtotal of each employee', async () => {
-    const { app } = await openBook();
+    await openBook();
 
-    await pressControl(app, 'radio', 'Totals');
+    await pressControl('Totals', 'radio');
 
     expect(screen.getByRole('button', { name: 'Alex, 2 entries, 1:27' })).toBeOnTheScreen();
   });
 
   test('shows the operations of an order when its subtotal is pressed', async () => {
-    const { app } = await openBook();
-    await pressControl(app, 'radio', 'Totals');
+    await openBook();
+    await pressControl('Totals', 'radio');
 
-    await pressControl(app, 'button', 'Roof repair, WO-0002 · Harbour Café, 0:20');
+    await pressControl('Roof repair, WO-0002 · Harbour Café, 0:20');
 
     expect(screen.getByRole('heading', { name: 'By operation' })).toBeOnTheScreen();
   });
 
   test('shows the sum of each material', async () => {
-    const app = await openHours((await startOfficeWithAdjustment()).office);
+    await openHours((await startOfficeWithAdjustment()).office);
 
-    await pressControl(app, 'radio', 'Totals');
+    await pressControl('Totals', 'radio');
 
     expect(screen.getByText('7 kg')).toBeOnTheScreen();
   });
@@ -243,28 +242,28 @@ describe('empty states', () => {
   });
 
   test('disables Send report when the period has no entries', async () => {
-    const { app } = await openBook();
+    await openBook();
 
-    await pressControl(app, 'button', 'Next week');
+    await pressControl('Next week');
 
     expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
   });
 
   test('totals all entries when Show all time is pressed in an empty period', async () => {
-    const { app } = await openBook();
-    await pressControl(app, 'button', 'Next week');
+    await openBook();
+    await pressControl('Next week');
 
-    await pressControl(app, 'button', 'Show all time');
+    await pressControl('Show all time');
 
     expect(screen.getByLabelText('5–12 Jan, Total 7:27 h')).toBeOnTheScreen();
   });
 
   test('keeps the period when Clear filters is pressed', async () => {
-    const { app } = await openBook();
-    await pressControl(app, 'button', 'Previous week');
-    await chooseOption(app, 'Everyone', /^Sam/);
+    await openBook();
+    await pressControl('Previous week');
+    await chooseOption('Everyone', /^Sam/);
 
-    await pressControl(app, 'button', 'Clear filters');
+    await pressControl('Clear filters');
 
     expect(screen.getByLabelText('Week 1 · 4–10 Jan, Total 4:00 h')).toBeOnTheScreen();
   });

@@ -3,17 +3,18 @@ import { LIMITS } from '../../../src/constants/limits';
 import { startOfficeWithEntryCount } from '../../factories/manyEntries';
 import { startOfficeWithAdjustment } from '../../factories/partlyInvoicedOrder';
 import type { TestPhone } from '../../factories/testPhone';
-import { openHours, pressControl, startOfficeWithHours } from './openHours';
+import { pressControl } from '../../pressControl';
+import { openHours, startOfficeWithHours } from './openHours';
 
 async function openReport(phone?: TestPhone) {
   const app = await openHours(
     phone ?? (await startOfficeWithHours({ reportEmail: 'accounts@example.com' })).office,
   );
-  await pressControl(app, 'button', 'Send report');
+  await pressControl('Send report');
   return {
     app,
     mailer: app.services.mailer,
-    send: () => pressControl(app, 'button', 'Send e-mail'),
+    send: () => pressControl('Send e-mail'),
   };
 }
 
@@ -95,9 +96,9 @@ test('writes notes into the table by default', async () => {
 });
 
 test('keeps notes out of the draft and the PDF when Include notes is off', async () => {
-  const { app, mailer, send } = await openReport();
-  await pressControl(app, 'switch', /^Attach PDF timesheet/);
-  await pressControl(app, 'switch', /^Include notes/);
+  const { mailer, send } = await openReport();
+  await pressControl(/^Attach PDF timesheet/, 'switch');
+  await pressControl(/^Include notes/, 'switch');
 
   await send();
 
@@ -105,8 +106,8 @@ test('keeps notes out of the draft and the PDF when Include notes is off', async
 });
 
 test('attaches a timesheet with the same total when the PDF switch is on', async () => {
-  const { app, mailer, send } = await openReport();
-  await pressControl(app, 'switch', /^Attach PDF timesheet/);
+  const { mailer, send } = await openReport();
+  await pressControl(/^Attach PDF timesheet/, 'switch');
 
   await send();
 
@@ -114,8 +115,8 @@ test('attaches a timesheet with the same total when the PDF switch is on', async
 });
 
 test('lists the timesheet under the name that the draft gives it', async () => {
-  const { app, mailer, send } = await openReport();
-  await pressControl(app, 'switch', /^Attach PDF timesheet/);
+  const { mailer, send } = await openReport();
+  await pressControl(/^Attach PDF timesheet/, 'switch');
 
   await send();
 
@@ -138,7 +139,7 @@ test('names the limit instead of offering a PDF for one entry more', async () =>
 test('opens no draft when the PDF cannot be rendered', async () => {
   const { app, mailer, send } = await openReport();
   app.services.pdfRenderer.setFailing(true);
-  await pressControl(app, 'switch', /^Attach PDF timesheet/);
+  await pressControl(/^Attach PDF timesheet/, 'switch');
 
   await send();
 

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
 import type { Settings } from '../../../src/domain/profile/profileSchemas';
 import { startOfficePhone, type TestPhone } from '../../factories/testPhone';
-import { advanceTimers, restartApp, type RenderedApp } from '../../renderApp';
+import { pressControl } from '../../pressControl';
+import { restartApp, type RenderedApp } from '../../renderApp';
 
 /**
  * Today is Wednesday 2027-01-13, in week 2.
@@ -28,18 +28,9 @@ export async function startOfficeWithHours(settings: Partial<Settings> = {}) {
   return { office, bathroomId, roofId };
 }
 
-export async function pressControl(
-  { user }: RenderedApp,
-  role: 'button' | 'radio' | 'switch' | 'tab',
-  name: string | RegExp,
-): Promise<void> {
-  await user.press(screen.getByRole(role, { name }));
-  await advanceTimers();
-}
-
 /** Starts the app on the data of `phone`, and opens the Hours tab. */
 export async function openHours(phone: TestPhone): Promise<RenderedApp> {
   const app = await restartApp(phone);
-  await pressControl(app, 'tab', 'Hours');
+  await pressControl('Hours', 'tab');
   return app;
 }

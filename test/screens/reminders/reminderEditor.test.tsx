@@ -2,22 +2,18 @@ import { screen } from '@testing-library/react-native';
 import { addReminder } from '../../factories/reminders';
 import { startOfficePhone, type TestPhone } from '../../factories/testPhone';
 import { pickDate, pickTime } from '../../pickers';
-import { advanceTimers, type RenderedApp, restartApp } from '../../renderApp';
+import { pressControl } from '../../pressControl';
+import { type RenderedApp, restartApp } from '../../renderApp';
 
 const PAST_ERROR = 'Choose a time in the future';
 
 let phone: TestPhone;
 let app: RenderedApp;
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  await app.user.press(await screen.findByRole('button', { name }));
-  await advanceTimers();
-}
-
 async function openEditor(buttonName: string | RegExp = 'Add reminder'): Promise<void> {
   app = await restartApp(phone);
   await app.user.press(screen.getByRole('tab', { name: 'Reminders' }));
-  await pressButton(buttonName);
+  await pressControl(buttonName);
 }
 
 async function openEditorWithTitle(): Promise<void> {
@@ -34,9 +30,9 @@ test('saves every field', async () => {
   await app.user.paste(screen.getByLabelText('Message'), 'About the tiles');
   await pickDate('Date', '2027-01-18');
   await pickTime('Time', '16:30');
-  await pressButton('Weekdays');
+  await pressControl('Weekdays');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(app.getData().reminders).toMatchObject([
     {
@@ -52,7 +48,7 @@ test('saves every field', async () => {
 test('asks for a title', async () => {
   await openEditor();
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Enter a title')).toBeOnTheScreen();
 });
@@ -61,7 +57,7 @@ test('refuses a time in the past', async () => {
   await openEditorWithTitle();
   await pickTime('Time', '07:59');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(PAST_ERROR)).toBeOnTheScreen();
 });
@@ -69,9 +65,9 @@ test('refuses a time in the past', async () => {
 test('clears the error about the past when the reminder repeats', async () => {
   await openEditorWithTitle();
   await pickTime('Time', '07:59');
-  await pressButton('Save');
+  await pressControl('Save');
 
-  await pressButton('Daily');
+  await pressControl('Daily');
 
   expect(screen.queryByText(PAST_ERROR)).not.toBeOnTheScreen();
 });
@@ -81,7 +77,7 @@ test('saves the reminder and says so when the permission is refused', async () =
   phone.services.notificationPermission.dialogAnswer = 'denied';
   await openEditorWithTitle();
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Saved, but notifications are blocked')).toBeOnTheScreen();
 });
@@ -90,8 +86,8 @@ test('keeps the input when the write fails', async () => {
   await openEditorWithTitle();
   phone.services.keyValueStore.failNextWrite();
 
-  await pressButton('Save');
-  await pressButton('OK');
+  await pressControl('Save');
+  await pressControl('OK');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Call back');
 });
@@ -99,7 +95,7 @@ test('keeps the input when the write fails', async () => {
 test('asks before changes are discarded', async () => {
   await openEditorWithTitle();
 
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
@@ -109,7 +105,7 @@ test('changes an existing reminder', async () => {
   await openEditor(/^Pick up tile adhesive/);
   await pickTime('Time', '09:15');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(app.getData().reminders).toMatchObject([{ id, fireAt: '2027-01-14T09:15:00+01:00' }]);
 });
@@ -118,7 +114,7 @@ test('deletes an existing reminder', async () => {
   await addReminder(phone);
   await openEditor(/^Pick up tile adhesive/);
 
-  await pressButton('Delete reminder');
+  await pressControl('Delete reminder');
 
   expect(screen.getByText('No reminders yet')).toBeOnTheScreen();
 });
@@ -126,11 +122,11 @@ test('deletes an existing reminder', async () => {
 test('links the order from which "Remind me" was chosen', async () => {
   const orderId = await phone.createOrder();
   app = await restartApp(phone);
-  await pressButton(/Bathroom renovation/);
-  await pressButton('More actions');
-  await pressButton(/^Remind me/);
+  await pressControl(/Bathroom renovation/);
+  await pressControl('More actions');
+  await pressControl(/^Remind me/);
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(app.getData().reminders).toMatchObject([{ title: 'Bathroom renovation', orderId }]);
 });

@@ -3,6 +3,7 @@ import { startTimer } from '../../../src/store/timer/timerThunks';
 import { startOfficeWithAllRecords } from '../../factories/allRecords';
 import { exportText } from '../../factories/exportFiles';
 import { startOfficePhone, type TestPhone } from '../../factories/testPhone';
+import { pressControl } from '../../pressControl';
 import { renderApp, restartApp } from '../../renderApp';
 import { openSettings } from './openSettings';
 
@@ -26,9 +27,9 @@ async function createExportFile() {
 
 describe('Export all data', () => {
   test('shows the date of the export after the file is saved', async () => {
-    const app = await openSettings(await startPhoneWithEntry());
+    await openSettings(await startPhoneWithEntry());
 
-    await app.pressButton('Export all data, Not exported yet');
+    await pressControl('Export all data, Not exported yet');
 
     expect(screen.getByText('Export saved')).toBeOnTheScreen();
     expect(screen.getByText('Last exported today')).toBeOnTheScreen();
@@ -38,7 +39,7 @@ describe('Export all data', () => {
     const app = await openSettings(await startPhoneWithEntry());
     jest.spyOn(app.services.filePicker, 'saveFile').mockReturnValue(new Promise(() => {}));
 
-    await app.pressButton(/^Export all data/);
+    await pressControl(/^Export all data/);
 
     expect(screen.getByRole('progressbar', { name: 'Exporting your data' })).toBeOnTheScreen();
   });
@@ -47,16 +48,16 @@ describe('Export all data', () => {
     const app = await openSettings(await startPhoneWithEntry());
     app.services.filePicker.cancelNextDialog();
 
-    await app.pressButton(/^Export all data/);
+    await pressControl(/^Export all data/);
 
     expect(screen.queryByText('Export saved')).not.toBeOnTheScreen();
     expect(screen.getByText('Not exported yet')).toBeOnTheScreen();
   });
 
   test('says that a running timer is not in the export', async () => {
-    const app = await openSettings(await startPhoneWithTimer());
+    await openSettings(await startPhoneWithTimer());
 
-    await app.pressButton(/^Export all data/);
+    await pressControl(/^Export all data/);
 
     expect(screen.getByText('Export saved. The running timer is not in it')).toBeOnTheScreen();
   });
@@ -78,7 +79,7 @@ describe('Restore from export', () => {
   async function chooseExport(phone: TestPhone) {
     phone.services.filePicker.queueFiles(await createExportFile());
     const app = await openSettings(phone);
-    await app.pressButton(/^Restore from export/);
+    await pressControl(/^Restore from export/);
     return app;
   }
 
@@ -106,15 +107,15 @@ describe('Restore from export', () => {
     const phone = await startPhoneWithEntry();
     const app = await chooseExport(phone);
 
-    await app.pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(app.getData()).toEqual(phone.getData());
   });
 
   test('shows the restored settings after the confirmation', async () => {
-    const app = await chooseExport(await startPhoneWithEntry());
+    await chooseExport(await startPhoneWithEntry());
 
-    await app.pressButton('Replace data');
+    await pressControl('Replace data');
 
     expect(screen.getByText('Restored 2 orders')).toBeOnTheScreen();
     expect(screen.getByText('Weiß & Söhne')).toBeOnTheScreen();
@@ -124,7 +125,7 @@ describe('Restore from export', () => {
     const app = await chooseExport(await startPhoneWithTimer());
     expect(screen.getByText(/^The running timer and its time will be discarded/)).toBeOnTheScreen();
 
-    await app.pressButton('Replace data');
+    await pressControl('Replace data');
 
     expect(app.getData().timer).toBeNull();
   });
@@ -133,9 +134,9 @@ describe('Restore from export', () => {
     const phone = await startOfficePhone();
     const text = await phone.handOut(await phone.createOrder());
     phone.services.filePicker.queueFiles({ name: 'WO-0001.whorder', text });
-    const app = await openSettings(phone);
+    await openSettings(phone);
 
-    await app.pressButton(/^Restore from export/);
+    await pressControl(/^Restore from export/);
 
     expect(screen.getByText(/Open it under Scan, with “Choose file”/)).toBeOnTheScreen();
   });
@@ -146,7 +147,7 @@ describe('Restore from export', () => {
     phone.services.filePicker.queueFiles({ name: 'export.json', text });
     const app = await openSettings(phone);
 
-    await app.pressButton(/^Restore from export/);
+    await pressControl(/^Restore from export/);
 
     expect(
       screen.getByText(/orders\.0\.entries\.0\.durationMin.*does not match/),
@@ -159,12 +160,12 @@ describe('Restore from export', () => {
     const phone = await startOfficePhone();
     const text = file.text.replace('"durationMin":90', '"durationMin":98');
     phone.services.filePicker.queueFiles({ ...file, text });
-    const app = await openSettings(phone);
-    await app.pressButton(/^Restore from export/);
+    await openSettings(phone);
+    await pressControl(/^Restore from export/);
 
-    await app.pressButton('Continue with the intact records');
+    await pressControl('Continue with the intact records');
     expect(screen.getByText(/^1 damaged record is not counted/)).toBeOnTheScreen();
-    await app.pressButton('Replace data');
+    await pressControl('Replace data');
 
     expect(screen.getByText('Restored 2 orders')).toBeOnTheScreen();
   });
@@ -172,9 +173,9 @@ describe('Restore from export', () => {
   test('offers another file after a refusal', async () => {
     const phone = await startOfficePhone();
     phone.services.filePicker.queueFiles({ name: 'notes.txt', text: 'Buy tiles' });
-    const app = await chooseExport(phone);
+    await chooseExport(phone);
 
-    await app.pressButton('Choose another file');
+    await pressControl('Choose another file');
 
     expect(screen.getByText('Restore this export?')).toBeOnTheScreen();
   });
@@ -194,7 +195,7 @@ describe('Restore from export', () => {
 describe('Delete all data', () => {
   async function openDeleteSheet(phone: TestPhone) {
     const app = await openSettings(phone);
-    await app.pressButton(/^Delete all data/);
+    await pressControl(/^Delete all data/);
     return app;
   }
 
@@ -223,7 +224,7 @@ describe('Delete all data', () => {
     const app = await openDeleteSheet(await startPhoneWithTimer());
 
     await app.replaceText('Type “DELETE” to confirm', 'DELETE');
-    await app.pressButton('Delete all');
+    await pressControl('Delete all');
 
     expect(screen.getByRole('button', { name: 'Restore from export' })).toBeOnTheScreen();
     expect(app.getData()).toMatchObject({ profile: null, orders: [], timer: null });
@@ -234,7 +235,7 @@ describe('Delete all data', () => {
     app.services.keyValueStore.setWritesFailing(true);
 
     await app.replaceText('Type “DELETE” to confirm', 'DELETE');
-    await app.pressButton('Delete all');
+    await pressControl('Delete all');
 
     expect(screen.getByText(/^Could not save, and nothing was changed/)).toBeOnTheScreen();
     expect(app.getData().orders).toHaveLength(1);
@@ -243,7 +244,7 @@ describe('Delete all data', () => {
   test('exports first without closing the question', async () => {
     const app = await openDeleteSheet(await startPhoneWithEntry());
 
-    await app.pressButton('Export first');
+    await pressControl('Export first');
 
     expect(app.services.filePicker.savedFiles).toHaveLength(1);
     expect(screen.getByText('Delete all data?')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { version } from '../../../package.json';
 import { startEmployeePhone, startOfficePhone } from '../../factories/testPhone';
+import { pressControl } from '../../pressControl';
 import { openSettings } from './openSettings';
 
 const openOfficeSettings = async () => openSettings(await startOfficePhone());
@@ -29,7 +30,7 @@ describe('the profile', () => {
     const app = await openOfficeSettings();
     fireEvent.changeText(screen.getByLabelText('Your name'), 'Kim');
 
-    await app.pressButton('Back');
+    await pressControl('Back');
 
     expect(app.getProfile().displayName).toBe('Kim');
   });
@@ -53,7 +54,7 @@ describe('the profile', () => {
     const app = await openOfficeSettings();
     await app.replaceText('Your name', 'x'.repeat(41));
 
-    await app.pressButton('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -63,7 +64,7 @@ describe('the profile', () => {
     app.services.keyValueStore.failNextWrite();
 
     await app.replaceText('Your name', 'Kim');
-    await app.pressButton('OK');
+    await pressControl('OK');
 
     expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Kim');
   });
@@ -99,10 +100,10 @@ describe('a typed setting', () => {
     },
   ])('shows the saved $label in its row', async ({ row, label, text, expected }) => {
     const app = await openOfficeSettings();
-    await app.pressButton(row);
+    await pressControl(row);
 
     await app.replaceText(label, text);
-    await app.pressButton('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: expected })).toBeOnTheScreen();
   });
@@ -129,10 +130,10 @@ describe('a typed setting', () => {
   ])('refuses $text as $label at the field', async ({ row, label, text, expected }) => {
     const phone = await startOfficePhone({ nextOrderNumber: 12 });
     const app = await openSettings(phone);
-    await app.pressButton(row);
+    await pressControl(row);
 
     await app.replaceText(label, text);
-    await app.pressButton('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
     expect(app.getProfile()).toEqual(phone.getProfile());
@@ -140,17 +141,17 @@ describe('a typed setting', () => {
 
   test('removes the report recipient when its field is emptied', async () => {
     const app = await openSettings(await startOfficePhone({ reportEmail: 'a@example.com' }));
-    await app.pressButton(/^Send reports to/);
+    await pressControl(/^Send reports to/);
 
     await app.replaceText('E-mail address', '');
-    await app.pressButton('Save');
+    await pressControl('Save');
 
     expect(app.getProfile().reportEmail).toBeNull();
   });
 
   test('previews the next order number while it is typed', async () => {
     const app = await openOfficeSettings();
-    await app.pressButton(/^Order numbers/);
+    await pressControl(/^Order numbers/);
 
     await app.replaceText('Prefix', '2027/');
 
@@ -159,11 +160,11 @@ describe('a typed setting', () => {
 
   test('keeps the text when the user cancels and then keeps editing', async () => {
     const app = await openOfficeSettings();
-    await app.pressButton(/^Letterhead/);
+    await pressControl(/^Letterhead/);
     await app.replaceText('Business name', 'Weiß GmbH');
 
-    await app.pressButton('Cancel');
-    await app.pressButton('Keep editing');
+    await pressControl('Cancel');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Weiß GmbH');
   });
@@ -175,7 +176,7 @@ describe('a chosen setting', () => {
     { row: /^Table format/, option: /^Semicolons/, expected: { csvFormat: 'semicolon' } },
   ])('saves $expected at once', async ({ row, option, expected }) => {
     const app = await openOfficeSettings();
-    await app.pressButton(row);
+    await pressControl(row);
 
     await app.user.press(screen.getByRole('radio', { name: option }));
 
@@ -184,7 +185,7 @@ describe('a chosen setting', () => {
 
   test('shows the screen in German when Deutsch is chosen', async () => {
     const app = await openOfficeSettings();
-    await app.pressButton(/^Language/);
+    await pressControl(/^Language/);
 
     await app.user.press(screen.getByRole('radio', { name: 'Deutsch' }));
 
@@ -205,10 +206,10 @@ test('shows the version of package.json', async () => {
 });
 
 test('shows a licence’s components from the privacy page', async () => {
-  const app = await openOfficeSettings();
+  await openOfficeSettings();
 
-  await app.pressButton(/^Privacy and licences/);
-  await app.pressButton(/^SIL Open Font License/);
+  await pressControl(/^Privacy and licences/);
+  await pressControl(/^SIL Open Font License/);
 
   expect(screen.getByText('© 2020 The Inter Project Authors')).toBeOnTheScreen();
 });
