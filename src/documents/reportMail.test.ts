@@ -74,7 +74,7 @@ test('names the customer, the operations and what is invoiced when one order is 
       '',
       'Total: 6:30 h (6.50)',
       'Invoiced: 8:00 h (8.00)',
-      'Not invoiced: −1:30 h (-1.50)',
+      'Not invoiced: −1:30 h (−1.50)',
       '',
       'By operation',
       'Tiling: 6:00 h (6.00), −2:00 h not invoiced',
