@@ -83,6 +83,16 @@ defineScenario('restore-with-timer', { data: createDataWithTimer }, async phone 
   await openSettings(phone, phone.t('dataExport.restore.title'));
 });
 
+defineScenario('restore-progress', { data: 'office' }, async phone => {
+  const { t, evaluate } = phone;
+  await queueExportFile(phone);
+  await openSettings(phone, t('dataExport.restore.title'));
+  await evaluate(({ services }) => {
+    services.keyValueStore.setMany = () => new Promise(() => {});
+  });
+  await pressButtons(phone, t('dataExport.restore.replace'));
+});
+
 defineScenario('restore-refused', { data: 'office' }, async phone => {
   await queueExportFile(phone, text => text.replace('"durationMin":240', '"durationMin":241'));
   await openSettings(phone, phone.t('dataExport.restore.title'));
