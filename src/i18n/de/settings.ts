@@ -49,7 +49,7 @@ export const settings: typeof english = {
       'Bestehende Aufträge behalten ihre Nummer. Einmal erhöht, lässt sich die nächste Nummer nicht mehr senken.',
     prefix: 'Präfix',
     nextNumber: 'Nächste Nummer',
-    next: 'Nächster Auftrag: {{number}}',
+    next: 'Weiter mit {{number}}',
     preview: 'Nächster Auftrag: {{number}}',
   },
   csvFormat: {
