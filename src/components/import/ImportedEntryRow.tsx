@@ -1,32 +1,43 @@
 import { useTranslation } from 'react-i18next';
 import { formatMaterials } from '../../documents/hoursText';
+import { isReadOnlyEntry } from '../../domain/entries/entryState';
 import { getOperationName } from '../../domain/orders/operations';
 import { formatMinutes } from '../../domain/time/durationText';
 import { getLocalDate } from '../../domain/time/timestamps';
 import type { Correction } from '../../domain/transfer/corrections';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
+import type { Translator } from '../../i18n/translator';
 import type { WorkOrder } from '../../types/order';
 import type { TimeEntry } from '../../types/timeEntry';
 import { EntryAnnotation } from '../entries/EntryAnnotation';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
-function CorrectionLines({ previousMinutes, nextMinutes, adjustment }: Correction) {
+function describeAdjustment({ durationMin }: TimeEntry, t: Translator): string {
+  return durationMin === 0
+    ? t('scan.times.materialAdjustment')
+    : t('scan.times.adjustment', { duration: formatMinutes(durationMin) });
+}
+
+function CorrectionLines({ previousEntry, previousMinutes, nextMinutes, adjustment }: Correction) {
   const { t } = useTranslation();
+  if (nextMinutes === previousMinutes && !adjustment) {
+    return isReadOnlyEntry(previousEntry) ? (
+      <EntryAnnotation icon="lock-outline" color="info" text={t('scan.times.invoicedUnchanged')} />
+    ) : (
+      <EntryAnnotation icon="pencil-outline" color="info" text={t('scan.times.detailsChanged')} />
+    );
+  }
   const nextText = nextMinutes === null ? t('scan.times.deleted') : formatMinutes(nextMinutes);
   return (
     <>
-      {nextMinutes === previousMinutes ? (
-        <EntryAnnotation icon="pencil-outline" color="info" text={t('scan.times.detailsChanged')} />
-      ) : (
-        <Text variant="value">{`${formatMinutes(previousMinutes)} → ${nextText}`}</Text>
-      )}
+      <Text variant="value">{`${formatMinutes(previousMinutes)} → ${nextText}`}</Text>
       {adjustment && (
         <EntryAnnotation
           icon="lock-outline"
           color="info"
-          text={t('scan.times.adjustment', { duration: formatMinutes(adjustment.durationMin) })}
+          text={describeAdjustment(adjustment, t)}
         />
       )}
     </>

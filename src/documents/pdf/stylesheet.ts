@@ -131,9 +131,6 @@ export function buildStylesheet(paperSize: PaperSize): Html {
     .unbroken {
       break-inside: avoid;
     }
-    .unbroken {
-      break-before: avoid;
-    }
     th,
     td {
       padding: 4.5pt 6pt;

@@ -25,7 +25,7 @@ export function isEverythingSent({ summary, entries }: OrderAggregate): boolean 
 }
 
 /** True when an entry was edited or deleted after it had been sent. */
-export function hasUnsentCorrection({ order, entries }: OrderRecords): boolean {
+function hasUnsentCorrection({ order, entries }: OrderRecords): boolean {
   return (
     entries.some(entry => entry.wasSent && isUnsentEntry(entry)) ||
     order.entryDeletions.some(deletion => deletion.wasEntrySent && isUnsentDeletion(deletion))

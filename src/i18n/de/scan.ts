@@ -74,6 +74,8 @@ export const scan: typeof english = {
     deleted: 'gelöscht',
     detailsChanged: 'Angaben geändert, gleiche Stunden',
     adjustment: 'Schon abgerechnet: Ausgleich von {{duration}} h',
+    materialAdjustment: 'Schon abgerechnet: Ausgleich beim Material',
+    invoicedUnchanged: 'Schon abgerechnet: bleibt unverändert',
     signedBy: 'Unterschrieben von {{name}}',
     finished: '{{name}} ist mit {{number}} fertig.',
     finishedUnnamed: 'Die Arbeit an {{number}} ist als fertig gemeldet.',

@@ -71,6 +71,8 @@ export const scan = {
     deleted: 'deleted',
     detailsChanged: 'Details changed, same hours',
     adjustment: 'Already invoiced: adjustment of {{duration}} h',
+    materialAdjustment: 'Already invoiced: adjustment of the materials',
+    invoicedUnchanged: 'Already invoiced: stays as it is',
     signedBy: 'Signed by {{name}}',
     finished: '{{name}} has finished {{number}}.',
     finishedUnnamed: 'Work on {{number}} is reported as finished.',

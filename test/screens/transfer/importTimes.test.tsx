@@ -60,6 +60,30 @@ describe('the preview', () => {
     expect(screen.getByText('Details changed, same hours')).toBeOnTheScreen();
   });
 
+  test.each([
+    {
+      field: 'note',
+      values: { note: 'North wall' },
+      expectedText: 'Already invoiced: stays as it is',
+    },
+    {
+      field: 'materials',
+      values: { materials: [{ name: 'Grout', quantity: 2, unit: 'kg' }] },
+      expectedText: 'Already invoiced: adjustment of the materials',
+    },
+  ])(
+    'explains a correction of only the $field of an invoiced entry',
+    async ({ values, expectedText }) => {
+      const { office, employee, orderId, entry, previewNextMail } = await startAfterFirstMail();
+      unwrap(await office.dispatch(markInvoiced(orderId)));
+      await employee.editEntry(entry, values);
+
+      await previewNextMail();
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
   test('flags an entry that overlaps another of the same employee', async () => {
     const { office, employee, orderId, previewNextMail } = await startAfterFirstMail();
     await office.addEntry(orderId, { date: '2027-01-11', employeeName: 'Alex' });
