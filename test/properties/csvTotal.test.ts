@@ -44,7 +44,9 @@ test.each(['comma', 'semicolon'] as const)(
     const property = fc.property(fc.array(entryFields, { maxLength: 200, size: 'max' }), fields => {
       const rows = fields.map(values => ({ order, entry: { ...entry, ...values } }));
       const shownTotal = formatReportTotal(sumRowMinutes(rows), ENGLISH_DOCUMENT_CONTEXT);
-      expect(shownTotal).toContain(`(${sumHoursColumn(rows, csvFormat)})`);
+      // Text has a typographic minus, where the table has the hyphen that spreadsheets read.
+      const columnSum = sumHoursColumn(rows, csvFormat).replace('-', '−');
+      expect(shownTotal).toContain(`(${columnSum})`);
     });
     fc.assert(property, { seed: 1, numRuns: 200 });
   },
