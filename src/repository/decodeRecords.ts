@@ -8,15 +8,9 @@ import type { Signature } from '../types/signature';
 import type { TimeEntry } from '../types/timeEntry';
 import type { RunningTimer } from '../types/timer';
 import type { EncodedRecord } from './encodeRecords';
+import { isEntryRowList, toEntry } from './entryRows';
 import { PROFILE_KEY, REMINDERS_KEY, TIMER_KEY } from './recordKeys';
-import {
-  isEntryList,
-  isOrder,
-  isProfile,
-  isReminderList,
-  isSignature,
-  isTimer,
-} from './recordShapes';
+import { isOrder, isProfile, isReminderList, isSignature, isTimer } from './recordShapes';
 
 interface OrderParts {
   order: WorkOrder | null;
@@ -65,9 +59,9 @@ export function decodeRecords(records: readonly EncodedRecord[]): DecodedRecords
       return;
     }
     const value = parseJson(text);
-    if (type === 'entries' && isEntryList(value)) {
-      const parts = getOrderParts(id);
-      parts.entries = parts.entries.concat(value);
+    if (type === 'entries' && isEntryRowList(value)) {
+      const { entries } = getOrderParts(id);
+      value.forEach(row => entries.push(toEntry(row, id)));
     } else if (type === 'order' && isOrder(value)) {
       getOrderParts(id).order = value;
     } else if (type === 'signature' && isSignature(value)) {

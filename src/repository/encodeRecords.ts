@@ -5,10 +5,12 @@ import type { OrderRecords } from '../types/order';
 import type { AppError } from '../types/result';
 import { groupSortedBy } from '../utils/collections';
 import { exceedsByteCount } from '../utils/text';
+import { toEntryRow } from './entryRows';
 import {
   getEntriesKey,
   getOrderKey,
   getSignatureKey,
+  isEntriesKey,
   PROFILE_KEY,
   REMINDERS_KEY,
   TIMER_KEY,
@@ -68,7 +70,8 @@ export function listSingletonRecords(
 }
 
 export function encodeRecord([key, value]: StoredRecord): EncodedRecord {
-  return [key, JSON.stringify(value)];
+  const hasEntries = isEntriesKey(key) && Array.isArray(value);
+  return [key, JSON.stringify(hasEntries ? value.map(toEntryRow) : value)];
 }
 
 /** Returns only the records that `change` makes different from `data`. */

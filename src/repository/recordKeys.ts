@@ -16,6 +16,10 @@ export function getEntriesKey(orderId: string, month: string): string {
   return `entries/${orderId}/${month}`;
 }
 
+export function isEntriesKey(recordKey: string): boolean {
+  return recordKey.startsWith('entries/');
+}
+
 export function getSignatureKey(orderId: string, signatureId: string): string {
   return `signature/${orderId}/${signatureId}`;
 }

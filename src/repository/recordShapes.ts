@@ -2,7 +2,6 @@ import type { WorkOrder } from '../types/order';
 import type { Profile } from '../types/profile';
 import type { Reminder } from '../types/reminder';
 import type { Signature } from '../types/signature';
-import type { TimeEntry } from '../types/timeEntry';
 import type { RunningTimer } from '../types/timer';
 
 // Values are fully validated before they are stored. These checks only tell a record from a
@@ -34,14 +33,6 @@ export function isOrder(value: unknown): value is WorkOrder {
     Array.isArray(order.operations) &&
     Array.isArray(order.entryDeletions)
   );
-}
-
-function isEntry(entry: Unchecked<TimeEntry>): boolean {
-  return typeof entry?.start === 'string' && typeof entry.durationMin === 'number';
-}
-
-export function isEntryList(value: unknown): value is TimeEntry[] {
-  return Array.isArray(value) && value.every(isEntry);
 }
 
 export function isSignature(value: unknown): value is Signature {

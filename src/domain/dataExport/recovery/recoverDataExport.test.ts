@@ -20,15 +20,15 @@ async function recoverCorruptedData(pattern: string | RegExp, replacement: strin
 describe.each([
   {
     name: 'an entry’s duration',
-    pattern: '"durationMin":90',
-    replacement: '"durationMin":98',
+    pattern: '],90,',
+    replacement: '],98,',
     expectedMinutes: 360,
     expectedKeys: ['entries'],
   },
   {
     name: 'an entry that an adjustment refers to',
-    pattern: '"durationMin":480',
-    replacement: '"durationMin":481',
+    pattern: '],480,',
+    replacement: '],481,',
     expectedMinutes: 90,
     expectedKeys: ['entries', 'entries'],
   },
@@ -41,8 +41,8 @@ describe.each([
   },
   {
     name: 'an entry’s operationId',
-    pattern: /"operationId":"[^"]+"/,
-    replacement: `"operationId":"${UNKNOWN_ID}"`,
+    pattern: /^(\[\["[^"]+"),"[^"]+"/,
+    replacement: `$1,"${UNKNOWN_ID}"`,
     expectedMinutes: 450,
     expectedKeys: [],
   },
