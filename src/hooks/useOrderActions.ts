@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { sumLastInvoicedMinutes } from '../domain/orders/invoicing';
 import type { OrderAction } from '../domain/orders/orderActions';
 import { unarchiveOrder, undoInvoicing } from '../store/orders/orderThunks';
-import type { WorkOrder } from '../types/order';
+import type { OrderRecords } from '../types/order';
 import { useAppDispatch } from './useAppStore';
 import { useFeedback } from './useFeedback';
+import { useFormatters } from './useFormatters';
 import { useRunAction } from './useRunAction';
 import { useTimerControls } from './useTimerControls';
 
@@ -13,10 +15,12 @@ import { useTimerControls } from './useTimerControls';
 export type ConfirmedAction = 'markDone' | 'markInvoiced' | 'archive' | 'delete';
 
 /** Returns a handler for each action, and the action whose sheet the caller has to show. */
-export function useOrderActions({ id: orderId, number }: WorkOrder) {
+export function useOrderActions(records: OrderRecords) {
+  const { id: orderId, number } = records.order;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const { formatHours } = useFormatters();
   const runAction = useRunAction();
   const { requestConfirmation, showSnackbar } = useFeedback();
   const { requestStopForOrder } = useTimerControls();
@@ -31,7 +35,10 @@ export function useOrderActions({ id: orderId, number }: WorkOrder) {
   async function handleUndoInvoicing() {
     const isConfirmed = await requestConfirmation({
       title: t('orderDetail.undoInvoicing.title'),
-      message: t('orderDetail.undoInvoicing.message', { number }),
+      message: t('orderDetail.undoInvoicing.message', {
+        number,
+        hours: formatHours(sumLastInvoicedMinutes(records)),
+      }),
       confirmLabel: t('common.undo'),
     });
     if (isConfirmed && (await runAction(dispatch(undoInvoicing(orderId)))).ok) {

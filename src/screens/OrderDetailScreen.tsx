@@ -25,7 +25,7 @@ const MIN_TWO_BUTTON_WIDTH = 340;
 function OrderDetail({ aggregate, profile }: { aggregate: OrderAggregate; profile: Profile }) {
   const { t } = useTranslation();
   const { order } = aggregate;
-  const { handlers, pendingAction, closeSheet } = useOrderActions(order);
+  const { handlers, pendingAction, closeSheet } = useOrderActions(aggregate);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { width, fontScale } = useWindowDimensions();
   const maxFooterCount = width / fontScale < MIN_TWO_BUTTON_WIDTH ? 1 : 2;

@@ -1,7 +1,8 @@
-import type { WorkOrder } from '../../types/order';
+import type { OrderRecords, WorkOrder } from '../../types/order';
 import type { UtcTimestamp } from '../../types/time';
 import type { TimeEntry } from '../../types/timeEntry';
 import { fail } from '../../utils/result';
+import { sumDurationMinutes } from '../entries/entryState';
 import { planChange, type Plan, type PlanContext } from '../plan';
 import { toUtcTimestamp } from '../time/timestamps';
 import { getOrder, updateOrderFields } from './orderAggregate';
@@ -13,6 +14,12 @@ export function canMarkInvoiced({ status }: WorkOrder): boolean {
 
 export function canUndoInvoicing({ status, lastInvoicing }: WorkOrder): boolean {
   return lastInvoicing !== null && status !== 'archived';
+}
+
+/** Returns the minutes that undoing the last Mark invoiced would take back. */
+export function sumLastInvoicedMinutes({ order, entries }: OrderRecords): number {
+  const invoicedAt = order.lastInvoicing?.invoicedAt;
+  return sumDurationMinutes(entries.filter(entry => entry.invoicedAt === invoicedAt));
 }
 
 /** Undo finds an invoicing's entries by timestamp, so it differs from every earlier one. */

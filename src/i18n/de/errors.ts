@@ -58,7 +58,7 @@ export const errors: typeof englishErrors = {
   materialNameTooLong: 'Bitte den Namen auf {{maxMaterialNameLength}} Zeichen kürzen',
   quantityInvalid: 'Bitte eine Menge über 0 und bis {{maxQuantity, number}} eingeben, z. B. 2,5',
   quantityAmbiguous:
-    'Tausender oder Kommastellen? 1250 ohne Trennzeichen schreiben oder eine 0 anhängen: 1,1250',
+    'Bitte 1250 oder 1,25 schreiben. Bei drei Kommastellen eine 0 anhängen: 1,1250',
   unitTooLong: 'Bitte die Einheit auf {{maxUnitLength}} Zeichen kürzen',
 
   timerNotRunning: 'Es läuft keine Stoppuhr',

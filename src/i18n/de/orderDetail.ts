@@ -18,7 +18,7 @@ export const orderDetail: typeof english = {
   showLess: 'Weniger anzeigen',
   showAll: 'Alle {{count}} anzeigen',
   banners: {
-    archived: 'Stellen Sie den Auftrag wieder her, um weitere Zeiten zu erfassen.',
+    archived: 'Auf einem archivierten Auftrag lässt sich keine Zeit erfassen.',
     invoiced: 'Als abgerechnet markiert: {{time}}. Die Einträge sind schreibgeschützt.',
     partlyInvoiced: '{{invoiced}} abgerechnet, {{uninvoiced}} nicht abgerechnet',
   },
@@ -46,7 +46,7 @@ export const orderDetail: typeof english = {
     sendTimes: 'Zeiten senden',
     markDone: 'Erledigt',
     markInvoiced: 'Abrechnen',
-    sign: 'Kundenunterschrift',
+    sign: 'Unterschrift des Kunden',
     jobSheet: 'Arbeitsnachweis',
     showHours: 'Im Stundenbuch anzeigen',
     remind: 'Erinnerung anlegen',
@@ -84,7 +84,7 @@ export const orderDetail: typeof english = {
   },
   undoInvoicing: {
     title: 'Abrechnung zurücknehmen?',
-    message: 'Die zuletzt markierten Stunden von {{number}} gelten wieder als nicht abgerechnet.',
+    message: 'Die zuletzt markierten {{hours}} von {{number}} gelten wieder als nicht abgerechnet.',
   },
   outstanding: {
     unsent: '{{hours}} noch nicht gesendet',

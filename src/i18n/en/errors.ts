@@ -55,8 +55,7 @@ const messages = {
   materialNameRequired: 'Enter the material’s name',
   materialNameTooLong: 'Shorten the name to {{maxMaterialNameLength}} characters',
   quantityInvalid: 'Enter a quantity above 0 and up to {{maxQuantity, number}}, like 2.5',
-  quantityAmbiguous:
-    'Thousands or decimals? Write 1250 without a separator, or add a 0 to decimals: 1.1250',
+  quantityAmbiguous: 'Write 1250 or 1.25. For three decimals, add a 0: 1.1250',
   unitTooLong: 'Shorten the unit to {{maxUnitLength}} characters',
 
   timerNotRunning: 'No timer is running',

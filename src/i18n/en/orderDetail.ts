@@ -16,7 +16,7 @@ export const orderDetail = {
   showLess: 'Show less',
   showAll: 'Show all {{count}}',
   banners: {
-    archived: 'Restore this order to record time on it again.',
+    archived: 'No time can be recorded on an archived order.',
     invoiced: 'Marked as invoiced: {{time}}. The time entries are read-only.',
     partlyInvoiced: '{{invoiced}} invoiced, {{uninvoiced}} not invoiced',
   },
@@ -82,7 +82,7 @@ export const orderDetail = {
   },
   undoInvoicing: {
     title: 'Undo Mark invoiced?',
-    message: 'The hours that were last marked on {{number}} count as not invoiced again.',
+    message: 'The {{hours}} that were last marked on {{number}} count as not invoiced again.',
   },
   outstanding: {
     unsent: '{{hours}} not sent yet',

@@ -102,6 +102,16 @@ describe('Mark invoiced', () => {
     expect(queryButton(/^Start timer|^Add entry/)).toBeNull();
   });
 
+  test('names only the hours of the last invoicing before it is undone', async () => {
+    const { office, orderId } = await startOfficeWithLateTimes();
+    await office.dispatch(markInvoiced(orderId));
+    await openOrder(office);
+
+    await chooseFromMenu('Undo Mark invoiced');
+
+    expect(screen.getByText(/^The 2:30 h that were last marked/)).toBeOnTheScreen();
+  });
+
   test('is undone after the user confirms', async () => {
     const { office, orderId } = await startPhonesWithOrder();
     await office.addEntry(orderId);
