@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { startEmployeePhone, startOfficePhone } from '../factories/testPhone';
+import { pressControl } from '../pressControl';
 import { getShownCodeText, openApp, openAppAtScan } from '../screens/transfer/transferApp';
 
 async function scanCodeOfOffice() {
@@ -23,7 +24,7 @@ test('previews 3 operations when the employee scans the code', async () => {
 test('creates the order with the status received on Import', async () => {
   const employee = await scanCodeOfOffice();
 
-  await employee.pressButton('Import');
+  await pressControl('Import');
 
   expect(employee.getData().orders).toMatchObject([
     { order: { title: 'Bathroom renovation', status: 'received' } },

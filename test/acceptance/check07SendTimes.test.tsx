@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { startPhonesWithOrder } from '../factories/testPhone';
+import { pressControl } from '../pressControl';
 import { openApp } from '../screens/transfer/transferApp';
 
 async function sendBothForms() {
@@ -9,7 +10,7 @@ async function sendBothForms() {
   const employee = await openApp(phone);
   await employee.openSendTimes();
   await employee.user.press(screen.getByRole('radio', { name: 'Both' }));
-  await employee.pressButton('Send e-mail');
+  await pressControl('Send e-mail');
   return { employee, orderId, draft: employee.services.mailer.getLastDraft() };
 }
 
@@ -38,7 +39,7 @@ test('sets sentAt on the entries when the user confirms sending', async () => {
   const { employee, orderId } = await sendBothForms();
   const sentAt = new Date(employee.services.clock.getEpochMs()).toISOString();
 
-  await employee.pressButton('Yes');
+  await pressControl('Yes');
 
   expect(employee.getOrder(orderId).entries).toMatchObject([{ sentAt }, { sentAt }]);
 });

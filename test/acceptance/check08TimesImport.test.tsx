@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { startPhonesWithOrder } from '../factories/testPhone';
+import { pressControl } from '../pressControl';
 import { openApp, openAppAtScan } from '../screens/transfer/transferApp';
 
 async function importMailedTimes() {
@@ -8,12 +9,12 @@ async function importMailedTimes() {
   await phones.employee.addEntry(phones.orderId, { start: '13:00', end: '15:00' });
   const employee = await openApp(phones.employee);
   await employee.openSendTimes();
-  await employee.pressButton('Send e-mail');
+  await pressControl('Send e-mail');
   const attachment = employee.services.mailer.getLastAttachment('.whorder');
 
   const office = await openAppAtScan(phones.office);
   await office.chooseFiles(attachment);
-  await office.pressButton('Import');
+  await pressControl('Import');
   return { office, attachment, orderId: phones.orderId };
 }
 
@@ -26,12 +27,12 @@ test('adds the entries when the office imports the file for the first time', asy
 
 test('reports "0 added, 2 already present" when the office imports it again', async () => {
   const { office, attachment, orderId } = await importMailedTimes();
-  await office.pressButton('Done');
-  await office.pressButton('Back');
+  await pressControl('Done');
+  await pressControl('Back');
   await office.openScan();
 
   await office.chooseFiles(attachment);
-  await office.pressButton('Import');
+  await pressControl('Import');
 
   expect(screen.getByText('0 added, 2 already present')).toBeOnTheScreen();
   expect(office.getOrder(orderId).entries).toHaveLength(2);

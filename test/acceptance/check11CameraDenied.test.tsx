@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { readSample } from '../factories/samples';
 import { startEmployeePhone } from '../factories/testPhone';
+import { pressControl } from '../pressControl';
 import { openAppAtScan, toFile } from '../screens/transfer/transferApp';
 
 async function openScanWithDeniedCamera() {
@@ -21,7 +22,7 @@ test('imports an order from a file when the camera is denied', async () => {
   const employee = await openScanWithDeniedCamera();
 
   await employee.chooseFiles(toFile(readSample('order')));
-  await employee.pressButton('Import');
+  await pressControl('Import');
 
   expect(employee.getData().orders).toHaveLength(1);
 });

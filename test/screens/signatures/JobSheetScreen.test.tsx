@@ -4,24 +4,25 @@ import { replaceAllData } from '../../../src/store/writePath';
 import { signOrder } from '../../factories/signatures';
 import type { TestPhone } from '../../factories/testPhone';
 import { unwrap } from '../../factories/unwrap';
-import { openOrderAction, startPhonesWithWork } from './openOrder';
+import { pressControl } from '../../pressControl';
+import { openOrderAction, startPhonesWithWork } from './openOrderAction';
 
 const openJobSheet = (phone: TestPhone) => openOrderAction(phone, 'Job sheet');
 
 test('opens the share sheet with the PDF when Share is pressed', async () => {
   const { employee } = await startPhonesWithWork();
-  const { pressButton, services } = await openJobSheet(employee);
+  const { services } = await openJobSheet(employee);
 
-  await pressButton('Share');
+  await pressControl('Share');
 
   expect(services.mailer.sharedFiles).toMatchObject([{ name: 'WO-0001-Job-sheet.pdf' }]);
 });
 
 test('opens a draft with the PDF when E-mail is pressed', async () => {
   const { employee } = await startPhonesWithWork();
-  const { pressButton, services } = await openJobSheet(employee);
+  const { services } = await openJobSheet(employee);
 
-  await pressButton('E-mail');
+  await pressControl('E-mail');
 
   expect(services.mailer.getLastDraft()).toMatchObject({
     subject: 'Job sheet WO-0001: Bathroom renovation',
@@ -31,19 +32,19 @@ test('opens a draft with the PDF when E-mail is pressed', async () => {
 
 test('names the cause when the PDF cannot be rendered', async () => {
   const { employee } = await startPhonesWithWork();
-  const { pressButton, services } = await openJobSheet(employee);
+  const { services } = await openJobSheet(employee);
   services.pdfRenderer.setFailing(true);
 
-  await pressButton('Share');
+  await pressControl('Share');
 
   expect(screen.getByText(/The PDF could not be made/)).toBeOnTheScreen();
 });
 
 test('points to Settings when there is no letterhead', async () => {
   const { employee } = await startPhonesWithWork();
-  const { pressButton } = await openJobSheet(employee);
+  await openJobSheet(employee);
 
-  await pressButton('Open Settings');
+  await pressControl('Open Settings');
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { startTimer } from '../../../src/store/timer/timerThunks';
 import { startOfficePhone, type TestPhone } from '../../factories/testPhone';
-import { openOrderAction, startPhonesWithWork } from './openOrder';
+import { pressControl } from '../../pressControl';
+import { openOrderAction, startPhonesWithWork } from './openOrderAction';
 
 /** The pad is 300 points wide, so a stored coordinate is twice the position on it. */
 const PAD_LAYOUT = { x: 20, y: 400, width: 300, height: 150 };
@@ -31,7 +32,7 @@ async function openPad() {
   const { employee, orderId } = await startPhonesWithWork();
   const app = await openSignature(employee);
   await app.user.paste(screen.getByLabelText('Name of the person who signs'), 'Kim Miller');
-  await app.pressButton('Continue to sign');
+  await pressControl('Continue to sign');
   return { ...app, orderId, getSignatures: () => app.getOrder(orderId).signatures };
 }
 
@@ -66,19 +67,19 @@ test('says that the time is not included when the order’s timer runs', async (
 
 test('asks for a name when it is missing', async () => {
   const { employee } = await startPhonesWithWork();
-  const { pressButton } = await openSignature(employee);
+  await openSignature(employee);
 
-  await pressButton('Continue to sign');
+  await pressControl('Continue to sign');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Enter the name of the person who signs/);
 });
 
 test('stores the name and the strokes when the signature is saved', async () => {
-  const { pressButton, getSignatures } = await openPad();
+  const { getSignatures } = await openPad();
   drawStroke();
   drawStroke(createTouchEvent(50, 100));
 
-  await pressButton('Save signature');
+  await pressControl('Save signature');
 
   expect(getSignatures()).toMatchObject([
     { signerName: 'Kim Miller', path: 'M20 40L200 100M20 40L100 200' },
@@ -86,72 +87,72 @@ test('stores the name and the strokes when the signature is saved', async () => 
 });
 
 test('returns to the order and shows the signature when it is saved', async () => {
-  const { pressButton } = await openPad();
+  await openPad();
   drawStroke();
 
-  await pressButton('Save signature');
+  await pressControl('Save signature');
 
   expect(screen.getByText('Covers all 4:00 h.')).toBeOnTheScreen();
 });
 
 test('ignores the movement of a second finger', async () => {
-  const { pressButton, getSignatures } = await openPad();
+  const { getSignatures } = await openPad();
   drawStroke(createTouchEvent(100, 50, 2));
 
-  await pressButton('Save signature');
+  await pressControl('Save signature');
 
   expect(getSignatures()).toMatchObject([{ path: 'M20 40' }]);
 });
 
 test('asks for a drawing when it was cleared', async () => {
-  const { pressButton } = await openPad();
+  await openPad();
   drawStroke();
-  await pressButton('Clear');
+  await pressControl('Clear');
 
-  await pressButton('Save signature');
+  await pressControl('Save signature');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Sign in the box/);
 });
 
 test('keeps the drawing for a second attempt when the write fails', async () => {
-  const { pressButton, getSignatures, services } = await openPad();
+  const { getSignatures, services } = await openPad();
   drawStroke();
   services.keyValueStore.failNextWrite();
-  await pressButton('Save signature');
-  await pressButton('OK');
+  await pressControl('Save signature');
+  await pressControl('OK');
 
-  await pressButton('Save signature');
+  await pressControl('Save signature');
 
   expect(getSignatures()).toMatchObject([{ path: 'M20 40L200 100' }]);
 });
 
 test('does not cover an entry that is stored while the pad is open', async () => {
-  const { pressButton, getSignatures, addEntry, orderId } = await openPad();
+  const { getSignatures, addEntry, orderId } = await openPad();
   drawStroke();
   await act(() => addEntry(orderId, { manualMinutes: '1:00' }));
 
-  await pressButton('Save signature');
+  await pressControl('Save signature');
 
   expect(getSignatures()).toMatchObject([{ signedEntries: { length: 1 } }]);
 });
 
 test('discards the drawing when the pad is reopened with other entries', async () => {
-  const { pressButton, addEntry, orderId } = await openPad();
+  const { addEntry, orderId } = await openPad();
   drawStroke();
-  await pressButton('Close');
+  await pressControl('Close');
   await act(() => addEntry(orderId, { manualMinutes: '1:00' }));
 
-  await pressButton('Continue to sign');
+  await pressControl('Continue to sign');
 
   expect(screen.getByRole('button', { name: 'Clear' })).toBeDisabled();
 });
 
 test('asks before leaving when a signature is not saved', async () => {
-  const { pressButton } = await openPad();
+  await openPad();
   drawStroke();
-  await pressButton('Close');
+  await pressControl('Close');
 
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { signOrder } from '../../factories/signatures';
-import { openOrder, startPhonesWithWork } from './openOrder';
+import { pressControl } from '../../pressControl';
+import { openOrder } from '../orderDetail/openOrder';
+import { startPhonesWithWork } from './openOrderAction';
 
 const REMOVE_LABEL = 'Remove signature of Kim Miller';
 
@@ -39,10 +41,10 @@ test('names the covered hours when an entry was added later', async () => {
 
 test('removes an unsent signature when the user confirms', async () => {
   const { employee, orderId } = await startPhonesWithSignature();
-  const { pressButton, getOrder } = await openOrder(employee);
-  await pressButton(REMOVE_LABEL);
+  const { getOrder } = await openOrder(employee);
+  await pressControl(REMOVE_LABEL);
 
-  await pressButton('Remove');
+  await pressControl('Remove');
 
   expect(getOrder(orderId).signatures).toEqual([]);
 });
@@ -60,9 +62,9 @@ test('shows all signatures on request when there are more than two', async () =>
   const { employee, orderId } = await startPhonesWithSignature();
   await signOrder(employee, orderId);
   await signOrder(employee, orderId);
-  const { pressButton } = await openOrder(employee);
+  await openOrder(employee);
 
-  await pressButton('Show all 3 signatures');
+  await pressControl('Show all 3 signatures');
 
   expect(screen.getAllByRole('img', { name: 'Signature of Kim Miller' })).toHaveLength(3);
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { LIMITS } from '../../../src/constants/limits';
 import { editSample, readSample } from '../../factories/samples';
 import { startEmployeePhone, startOfficePhone } from '../../factories/testPhone';
+import { pressControl } from '../../pressControl';
 import { openApp, openAppAtScan, toFile } from './transferApp';
 
 const ORDER_FILE = toFile(readSample('order'), 'order.whorder');
@@ -82,7 +83,7 @@ describe('several files', () => {
     const app = await openScan();
     await app.chooseFiles(TIMES_FILE, PHOTO_FILE, ORDER_FILE);
 
-    await app.pressButton('Import');
+    await pressControl('Import');
 
     expect(screen.getByText('3 added, 0 already present')).toBeOnTheScreen();
     expect(screen.getByText('1 order imported')).toBeOnTheScreen();
@@ -93,9 +94,9 @@ describe('several files', () => {
     const secondFile = toFile(await office.handOut(await office.createOrder({ title: 'Roof' })));
     const app = await openAppAtScan(await startEmployeePhone());
     await app.chooseFiles(ORDER_FILE, secondFile);
-    await app.pressButton('Import');
+    await pressControl('Import');
 
-    await app.pressButton('Done');
+    await pressControl('Done');
 
     expect(screen.getByRole('tab', { name: 'Orders', selected: true })).toBeOnTheScreen();
   });
@@ -107,8 +108,8 @@ describe('Choose file in the menu of Orders', () => {
     await office.createOrder();
     const app = await openApp(office);
     app.services.filePicker.queueFiles(ORDER_FILE);
-    await app.pressButton('Add or import');
-    await app.pressButton(/^Choose file/);
+    await pressControl('Add or import');
+    await pressControl(/^Choose file/);
     return app;
   }
 

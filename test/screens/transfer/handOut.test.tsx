@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type { OrderFormValues } from '../../../src/domain/orders/orderSchemas';
 import { startOfficePhone } from '../../factories/testPhone';
+import { pressControl } from '../../pressControl';
 import { getShownCodeText, openApp } from './transferApp';
 
 const TOO_LARGE = { notes: 'Ж'.repeat(1_300) };
@@ -48,7 +49,7 @@ describe('E-mail order', () => {
   test('opens a draft with the order file and no recipient', async () => {
     const app = await openHandOut();
 
-    await app.pressButton('E-mail order');
+    await pressControl('E-mail order');
 
     expect(app.services.mailer.getLastDraft()).toMatchObject({
       recipient: null,
@@ -62,9 +63,9 @@ describe('E-mail order', () => {
     { answer: 'Not yet', expectedStatus: 'draft' },
   ])('leaves the status $expectedStatus after $answer', async ({ answer, expectedStatus }) => {
     const app = await openHandOut(TOO_LARGE);
-    await app.pressButton('E-mail order');
+    await pressControl('E-mail order');
 
-    await app.pressButton(answer);
+    await pressControl(answer);
 
     expect(app.getStatus()).toBe(expectedStatus);
   });
@@ -73,7 +74,7 @@ describe('E-mail order', () => {
     const app = await openHandOut();
     app.services.mailer.setFailing(true);
 
-    await app.pressButton('E-mail order');
+    await pressControl('E-mail order');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/The e-mail could not be opened/);
   });
@@ -81,9 +82,9 @@ describe('E-mail order', () => {
   test('asks no question when the composer fails', async () => {
     const app = await openHandOut();
     app.services.mailer.setFailing(true);
-    await app.pressButton('E-mail order');
+    await pressControl('E-mail order');
 
-    await app.pressButton('OK');
+    await pressControl('OK');
 
     expect(screen.queryByText('Did you send it?')).toBeNull();
   });

@@ -5,6 +5,7 @@ import { buildOrderFormValues } from '../../factories/formValues';
 import { readSample } from '../../factories/samples';
 import { startEmployeePhone, startPhonesWithOrder } from '../../factories/testPhone';
 import { unwrap } from '../../factories/unwrap';
+import { pressControl } from '../../pressControl';
 import { openAppAtScan, toFile } from './transferApp';
 
 describe('a new order', () => {
@@ -25,15 +26,15 @@ describe('a new order', () => {
   test('is not stored after Cancel', async () => {
     const app = await previewSample();
 
-    await app.pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(app.getData().orders).toEqual([]);
   });
 
   test('opens in Order detail after Import', async () => {
-    const app = await previewSample();
+    await previewSample();
 
-    await app.pressButton('Import');
+    await pressControl('Import');
 
     expect(screen.getByRole('heading', { name: 'WO-0012' })).toBeOnTheScreen();
   });
@@ -41,9 +42,9 @@ describe('a new order', () => {
   test('ignores Cancel while it is being stored', async () => {
     const app = await previewSample();
     app.services.keyValueStore.setMany = () => new Promise(() => {});
-    await app.pressButton('Import');
+    await pressControl('Import');
 
-    await app.pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.getByText('New work order · WO-0012')).toBeOnTheScreen();
   });
@@ -51,10 +52,10 @@ describe('a new order', () => {
   test('can be imported again from the same preview after a failed write', async () => {
     const app = await previewSample();
     app.services.keyValueStore.failNextWrite();
-    await app.pressButton('Import');
-    await app.pressButton('OK');
+    await pressControl('Import');
+    await pressControl('OK');
 
-    await app.pressButton('Import');
+    await pressControl('Import');
 
     expect(app.getData().orders).toHaveLength(1);
   });
@@ -135,7 +136,7 @@ describe('a known order', () => {
     const { orderId, handOutEdit, previewText } = await startWithEditableOrder();
     const app = await previewText(await handOutEdit({ title: 'Bathroom and hall' }));
 
-    await app.pressButton(button);
+    await pressControl(button);
 
     expect(app.getOrder(orderId).order.title).toBe(expectedTitle);
   });

@@ -4,6 +4,7 @@ import { editSample, readSample, SAMPLE_ORDER_ID } from '../../factories/samples
 import { signOrder } from '../../factories/signatures';
 import { startOfficePhone, startPhonesWithOrder } from '../../factories/testPhone';
 import { unwrap } from '../../factories/unwrap';
+import { pressControl } from '../../pressControl';
 import { openAppAtScan, toFile } from './transferApp';
 
 /** The office has imported one entry of 8:00 h. */
@@ -129,9 +130,9 @@ describe('the result', () => {
   test('counts corrections on a second line', async () => {
     const { employee, entry, previewNextMail } = await startAfterFirstMail();
     await employee.editEntry(entry, { end: '14:00' });
-    const app = await previewNextMail();
+    await previewNextMail();
 
-    await app.pressButton('Import');
+    await pressControl('Import');
 
     expect(screen.getByText('0 added, 1 already present')).toBeOnTheScreen();
     expect(screen.getByText('1 corrected')).toBeOnTheScreen();
@@ -141,9 +142,9 @@ describe('the result', () => {
     const { office, employee, orderId, previewNextMail } = await startAfterFirstMail();
     unwrap(await office.dispatch(markInvoiced(orderId)));
     await employee.addEntry(orderId, { date: '2027-01-11' });
-    const app = await previewNextMail();
+    await previewNextMail();
 
-    await app.pressButton('Import');
+    await pressControl('Import');
 
     expect(screen.getByText('WO-0001 was reopened, because its hours changed.')).toBeOnTheScreen();
   });
@@ -153,18 +154,18 @@ describe('the result', () => {
     unwrap(await office.dispatch(markInvoiced(orderId)));
     await employee.addEntry(orderId, { date: '2027-01-11' });
     unwrap(await employee.dispatch(markDone(orderId)));
-    const app = await previewNextMail();
+    await previewNextMail();
 
-    await app.pressButton('Import');
+    await pressControl('Import');
 
     expect(screen.getByText(/After reopening, the order was marked done again/)).toBeOnTheScreen();
   });
 
   test('leads to Order detail', async () => {
-    const app = await (await startAfterFirstMail()).previewNextMail();
-    await app.pressButton('Import');
+    await (await startAfterFirstMail()).previewNextMail();
+    await pressControl('Import');
 
-    await app.pressButton('Done');
+    await pressControl('Done');
 
     expect(screen.getByRole('heading', { name: 'WO-0001' })).toBeOnTheScreen();
   });
@@ -173,12 +174,12 @@ describe('the result', () => {
 test('imports the sample order and then its times, 11:15 h in total', async () => {
   const app = await openAppAtScan(await startOfficePhone());
   await app.chooseFiles(toFile(readSample('order')));
-  await app.pressButton('Import');
-  await app.pressButton('Back');
+  await pressControl('Import');
+  await pressControl('Back');
   await app.openScan();
 
   await app.chooseFiles(toFile(readSample('times')));
-  await app.pressButton('Import');
+  await pressControl('Import');
 
   expect(app.getOrder(SAMPLE_ORDER_ID).summary.recordedMinutes).toBe(11 * 60 + 15);
 });
@@ -205,9 +206,9 @@ describe('a file of 3,000 entries', () => {
   });
 
   test('mounts 20 more rows on Show more', async () => {
-    const app = await previewLargeFile();
+    await previewLargeFile();
 
-    await app.pressButton(/^Show more/);
+    await pressControl(/^Show more/);
 
     expect(screen.getAllByText('0:45')).toHaveLength(40);
   });

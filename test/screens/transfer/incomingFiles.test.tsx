@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createProfile } from '../../../src/store/profile/profileThunks';
 import { readSample } from '../../factories/samples';
 import { startEmployeePhone, startOfficePhone, startPhone } from '../../factories/testPhone';
+import { pressControl } from '../../pressControl';
 import { advanceTimers } from '../../renderApp';
 import { openApp, toFile } from './transferApp';
 
@@ -32,7 +33,7 @@ describe('while the app runs', () => {
     const app = await openApp(await startEmployeePhone());
     await app.openAttachment(ORDER_FILE);
 
-    await app.pressButton('Import');
+    await pressControl('Import');
 
     expect(screen.getByRole('heading', { name: 'WO-0012' })).toBeOnTheScreen();
   });
@@ -58,7 +59,7 @@ describe('while the app runs', () => {
     await app.openAttachment(ORDER_FILE);
     await app.openAttachment(toFile(readSample('times')));
 
-    await app.pressButton('Import');
+    await pressControl('Import');
 
     expect(screen.getByText('3 new entries')).toBeOnTheScreen();
   });
@@ -66,23 +67,23 @@ describe('while the app runs', () => {
   test('does not open an order twice when it is already in front', async () => {
     const app = await openApp(await startEmployeePhone());
     await app.openAttachment(ORDER_FILE);
-    await app.pressButton('Import');
+    await pressControl('Import');
     await app.openAttachment(ORDER_FILE);
-    await app.pressButton('Update');
+    await pressControl('Update');
 
-    await app.pressButton('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('tab', { name: 'Orders' })).toBeOnTheScreen();
   });
 
   test('keeps the text of an open form', async () => {
     const app = await openApp(await startOfficePhone());
-    await app.pressButton('Create order');
+    await pressControl('Create order');
     await app.user.paste(screen.getByLabelText('Title'), 'Roof repair');
     await app.openAttachment(ORDER_FILE);
-    await app.pressButton('Import');
+    await pressControl('Import');
 
-    await app.pressButton('Back');
+    await pressControl('Back');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Roof repair');
   });

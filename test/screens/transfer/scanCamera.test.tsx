@@ -3,6 +3,7 @@ import type { FakeCamera } from '../../../dev/fakes/createFakeQrScanner';
 import { readSample } from '../../factories/samples';
 import { startEmployeePhone } from '../../factories/testPhone';
 import { setAppState } from '../../setAppState';
+import { pressControl } from '../../pressControl';
 import { openAppAtScan } from './transferApp';
 
 const WIFI_CODE = 'WIFI:T:WPA;S:Workshop;P:example;;';
@@ -41,7 +42,7 @@ describe('permission', () => {
   test('opens the system settings from the denied state', async () => {
     const app = await openScan({ permission: 'denied' });
 
-    await app.pressButton('Open Settings');
+    await pressControl('Open Settings');
 
     expect(app.services.systemLinks.openedLinks).toHaveLength(1);
   });
@@ -67,7 +68,7 @@ describe('camera', () => {
     const app = await openScan({ isAvailable: false });
     app.scanner.configureCamera({ isAvailable: true });
 
-    await app.pressButton('Retry');
+    await pressControl('Retry');
 
     expect(app.scanner.isCameraActive()).toBe(true);
   });
@@ -92,7 +93,7 @@ describe('camera', () => {
     const app = await openScan();
 
     await app.openAttachment({ name: 'order.whorder', text: readSample('order') });
-    await app.pressButton('Import');
+    await pressControl('Import');
 
     expect(app.scanner.isCameraActive()).toBe(false);
   });
@@ -100,7 +101,7 @@ describe('camera', () => {
   test('turns the torch on from the header', async () => {
     const app = await openScan();
 
-    await app.pressButton('Turn torch on');
+    await pressControl('Turn torch on');
 
     expect(app.scanner.isTorchOn()).toBe(true);
   });
@@ -125,7 +126,7 @@ describe('a code that stays in view', () => {
     const app = await openScan();
     await app.showCode(WIFI_CODE);
 
-    await app.pressButton('OK');
+    await pressControl('OK');
 
     expect(screen.queryByText('This file is not a work order')).toBeNull();
   });
@@ -134,7 +135,7 @@ describe('a code that stays in view', () => {
     const app = await openScan();
     await app.showCode(readSample('order'));
 
-    await app.pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
   });
@@ -142,9 +143,9 @@ describe('a code that stays in view', () => {
   test('reopens its preview after Scan again', async () => {
     const app = await openScan();
     await app.showCode(readSample('order'));
-    await app.pressButton('Cancel');
+    await pressControl('Cancel');
 
-    await app.pressButton('Scan again');
+    await pressControl('Scan again');
     await app.showCode(readSample('order'));
 
     expect(screen.getByRole('button', { name: 'Import' })).toBeOnTheScreen();

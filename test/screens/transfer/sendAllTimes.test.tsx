@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { LIMITS } from '../../../src/constants/limits';
 import { startEmployeePhone, startOfficePhone } from '../../factories/testPhone';
+import { pressControl } from '../../pressControl';
 import { openApp, openAppAtScan } from './transferApp';
 
 /** The employee has one unsent hour on each order, and one more order without entries. */
@@ -14,7 +15,7 @@ async function openSendAll(orderCount: number) {
     await employee.addEntry(orderId, { manualMinutes: '1:00' });
   }
   const app = await openApp(employee);
-  await app.pressButton(/entries not sent yet/);
+  await pressControl(/entries not sent yet/);
   const listTimesFiles = () =>
     app.services.mailer.getLastDraft().attachments.filter(({ name }) => name.endsWith('.whorder'));
   return { ...app, office, listTimesFiles };
@@ -23,7 +24,7 @@ async function openSendAll(orderCount: number) {
 test('attaches one times file for each order with unsent changes', async () => {
   const app = await openSendAll(2);
 
-  await app.pressButton('Send e-mail');
+  await pressControl('Send e-mail');
 
   expect(
     app
@@ -35,20 +36,20 @@ test('attaches one times file for each order with unsent changes', async () => {
 
 test('marks the entries of all orders as sent after Yes', async () => {
   const app = await openSendAll(2);
-  await app.pressButton('Send e-mail');
+  await pressControl('Send e-mail');
 
-  await app.pressButton('Yes');
+  await pressControl('Yes');
 
   expect(app.getData().orders.map(({ summary }) => summary.unsentChangeCount)).toEqual([0, 0, 0]);
 });
 
 test('gives the office one result for all files of the mail', async () => {
   const app = await openSendAll(2);
-  await app.pressButton('Send e-mail');
+  await pressControl('Send e-mail');
   const office = await openAppAtScan(app.office);
 
   await office.chooseFiles(...app.listTimesFiles());
-  await office.pressButton('Import');
+  await pressControl('Import');
 
   expect(screen.getByText('2 added, 0 already present')).toBeOnTheScreen();
 });
@@ -71,16 +72,16 @@ describe('with two orders more than one mail holds', () => {
   test('attaches as many times files as the office can choose at once', async () => {
     const app = await openSendAll(ORDER_COUNT);
 
-    await app.pressButton('Send e-mail');
+    await pressControl('Send e-mail');
 
     expect(app.listTimesFiles()).toHaveLength(LIMITS.maxTransferFileCount);
   });
 
   test('offers the remaining orders after Yes', async () => {
-    const app = await openSendAll(ORDER_COUNT);
-    await app.pressButton('Send e-mail');
+    await openSendAll(ORDER_COUNT);
+    await pressControl('Send e-mail');
 
-    await app.pressButton('Yes');
+    await pressControl('Yes');
 
     expect(screen.getByText('2 orders · 2 entries not sent yet')).toBeOnTheScreen();
   });

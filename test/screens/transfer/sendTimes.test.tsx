@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { Settings } from '../../../src/domain/profile/profileSchemas';
 import { startTimer } from '../../../src/store/timer/timerThunks';
 import { startPhonesWithOrder, type TestPhone } from '../../factories/testPhone';
+import { pressControl } from '../../pressControl';
 import { openApp } from './transferApp';
 
 const AFTERNOON = { start: '13:00', end: '15:00' };
@@ -73,7 +74,7 @@ describe('the screen', () => {
     await started.employee.sendTimes(started.orderId);
     const app = await openSendTimes(started);
 
-    await app.pressButton('Send e-mail');
+    await pressControl('Send e-mail');
 
     expect(app.mailer.getLastAttachment('.whorder').text).toContain(started.entry.id);
   });
@@ -83,7 +84,7 @@ describe('the screen', () => {
     await started.employee.sendTimes(started.orderId);
     const app = await openSendTimes(started);
 
-    await app.pressButton('Send e-mail');
+    await pressControl('Send e-mail');
 
     expect(app.mailer.getLastDraft().body).toMatch(/Replaces earlier mails.*Total 4:00 h/s);
   });
@@ -92,9 +93,9 @@ describe('the screen', () => {
     const { employee, orderId } = await startWithEntry();
     await employee.dispatch(startTimer({ orderId, operationId: employee.getOperationId(orderId) }));
     employee.services.clock.advanceMinutes(30);
-    const app = await openSendTimes({ employee });
+    await openSendTimes({ employee });
 
-    await app.pressButton('Stop timer');
+    await pressControl('Stop timer');
 
     expect(screen.getByText('Total 4:30 h')).toBeOnTheScreen();
   });
@@ -113,14 +114,14 @@ describe('the recipient', () => {
   async function sendTo(recipient: string, settings: Partial<Settings> = {}) {
     const app = await openSendTimes(await startWithEntry(settings));
     await app.user.paste(screen.getByLabelText('To'), recipient);
-    await app.pressButton('Send e-mail');
+    await pressControl('Send e-mail');
     return app;
   }
 
   test('comes from Settings', async () => {
     const app = await openSendTimes(await startWithEntry({ reportEmail: 'office@example.com' }));
 
-    await app.pressButton('Send e-mail');
+    await pressControl('Send e-mail');
 
     expect(app.mailer.getLastDraft().recipient).toBe('office@example.com');
   });
@@ -146,7 +147,7 @@ describe('Did you send it?', () => {
   async function openQuestion() {
     const started = await startWithEntry();
     const app = await openSendTimes(started);
-    await app.pressButton('Send e-mail');
+    await pressControl('Send e-mail');
     const getUnsentMinutes = () => app.getOrder(started.orderId).summary.unsentMinutes;
     return { ...app, orderId: started.orderId, getUnsentMinutes };
   }
@@ -154,7 +155,7 @@ describe('Did you send it?', () => {
   test.each(['Not yet', 'Close'])('leaves the entries unsent after %s', async answer => {
     const app = await openQuestion();
 
-    await app.pressButton(answer);
+    await pressControl(answer);
 
     expect(app.getUnsentMinutes()).toBe(240);
   });
@@ -163,15 +164,15 @@ describe('Did you send it?', () => {
     const app = await openQuestion();
     await act(() => app.addEntry(app.orderId, AFTERNOON));
 
-    await app.pressButton('Yes');
+    await pressControl('Yes');
 
     expect(app.getUnsentMinutes()).toBe(120);
   });
 
   test('returns to Order detail after Yes', async () => {
-    const app = await openQuestion();
+    await openQuestion();
 
-    await app.pressButton('Yes');
+    await pressControl('Yes');
 
     expect(screen.getByRole('heading', { name: 'WO-0001' })).toBeOnTheScreen();
   });
@@ -179,10 +180,10 @@ describe('Did you send it?', () => {
   test('can be answered again after a failed write', async () => {
     const app = await openQuestion();
     app.services.keyValueStore.failNextWrite();
-    await app.pressButton('Yes');
-    await app.pressButton('OK');
+    await pressControl('Yes');
+    await pressControl('OK');
 
-    await app.pressButton('Yes');
+    await pressControl('Yes');
 
     expect(app.getUnsentMinutes()).toBe(0);
   });
@@ -190,9 +191,9 @@ describe('Did you send it?', () => {
   test('is not asked when the composer fails', async () => {
     const app = await openSendTimes(await startWithEntry());
     app.mailer.setFailing(true);
-    await app.pressButton('Send e-mail');
+    await pressControl('Send e-mail');
 
-    await app.pressButton('OK');
+    await pressControl('OK');
 
     expect(screen.queryByText('Did you send it?')).toBeNull();
   });

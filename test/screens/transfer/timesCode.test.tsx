@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { EntryFormValues } from '../../../src/domain/entries/entryForm';
 import { signOrder } from '../../factories/signatures';
 import { startPhonesWithOrder, type TestPhone } from '../../factories/testPhone';
+import { pressControl } from '../../pressControl';
 import { getShownCodeText, openApp, openAppAtScan } from './transferApp';
 
 const TOO_LARGE = { note: 'x'.repeat(2_000) };
@@ -20,7 +21,7 @@ async function startWithSignature() {
 async function showCode({ employee }: { employee: TestPhone }) {
   const app = await openApp(employee);
   await app.openSendTimes();
-  await app.pressButton('Show code');
+  await pressControl('Show code');
   return app;
 }
 
@@ -31,7 +32,7 @@ test('carries the times to the office', async () => {
   const office = await openAppAtScan(started.office);
 
   await office.showCode(codeText);
-  await office.pressButton('Import');
+  await pressControl('Import');
 
   expect(office.getOrder(started.orderId).summary.recordedMinutes).toBe(240);
 });
@@ -51,9 +52,9 @@ test.each([
 ])('leaves $expectedMinutes minutes unsent after $answer', async ({ answer, expectedMinutes }) => {
   const started = await startWithEntry();
   const app = await showCode(started);
-  await app.pressButton('Done');
+  await pressControl('Done');
 
-  await app.pressButton(answer);
+  await pressControl(answer);
 
   expect(app.getOrder(started.orderId).summary.unsentMinutes).toBe(expectedMinutes);
 });
@@ -68,9 +69,9 @@ describe('with an unsent signature', () => {
   test('leaves it unsent after Yes', async () => {
     const started = await startWithSignature();
     const app = await showCode(started);
-    await app.pressButton('Done');
+    await pressControl('Done');
 
-    await app.pressButton('Yes');
+    await pressControl('Yes');
 
     expect(app.getOrder(started.orderId).signatures).toMatchObject([{ sentAt: null }]);
   });
@@ -84,9 +85,9 @@ describe('when the times are too large', () => {
   });
 
   test('asks no question on Close', async () => {
-    const app = await showCode(await startWithEntry(TOO_LARGE));
+    await showCode(await startWithEntry(TOO_LARGE));
 
-    await app.pressButton('Close');
+    await pressControl('Close');
 
     expect(screen.queryByText('Did you send it?')).toBeNull();
   });
@@ -94,7 +95,7 @@ describe('when the times are too large', () => {
   test('opens the mail from the sheet', async () => {
     const app = await showCode(await startWithEntry(TOO_LARGE));
 
-    await app.pressButton('Send e-mail');
+    await pressControl('Send e-mail');
 
     expect(app.services.mailer.drafts).toHaveLength(1);
   });

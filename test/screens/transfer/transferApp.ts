@@ -2,17 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type { SourceFile } from '../../../dev/fakes/createFakeFileStore';
 import type { TestPhone } from '../../factories/testPhone';
+import { pressControl } from '../../pressControl';
 import { advanceTimers, restartApp } from '../../renderApp';
 
 /** Renders the app on the storage of `phone`, and adds the steps that the transfer tests share. */
 export async function openApp(phone: Pick<TestPhone, 'services'>) {
   const app = await restartApp(phone);
-  const { services, user } = app;
-
-  async function pressButton(name: string | RegExp) {
-    await user.press(screen.getByRole('button', { name }));
-    await advanceTimers();
-  }
+  const { services } = app;
 
   async function runEvent(event: () => void) {
     await act(async () => event());
@@ -20,21 +16,20 @@ export async function openApp(phone: Pick<TestPhone, 'services'>) {
   }
 
   async function openOrderAction(action: string) {
-    await pressButton(/Bathroom renovation.*Miller family/);
-    await pressButton(action);
+    await pressControl(/Bathroom renovation.*Miller family/);
+    await pressControl(action);
   }
 
   return {
     ...app,
-    pressButton,
     openHandOut: () => openOrderAction('Hand out'),
     openSendTimes: () => openOrderAction('Send times'),
-    openScan: () => pressButton('Scan'),
+    openScan: () => pressControl('Scan'),
     showCode: (text: string) => runEvent(() => services.qrScanner.showCode(text)),
     openAttachment: (file: SourceFile) => runEvent(() => services.incomingFiles.openFile(file)),
     async chooseFiles(...files: SourceFile[]) {
       services.filePicker.queueFiles(...files);
-      await pressButton('Choose file');
+      await pressControl('Choose file');
     },
   };
 }
