@@ -1,8 +1,8 @@
 import { Provider as StoreProvider } from 'react-redux';
-import { ErrorBoundary } from './src/components/common/ErrorBoundary';
-import { LocaleProvider } from './src/components/common/LocaleProvider';
-import { StartupGate } from './src/components/common/StartupGate';
-import { ThemeProvider } from './src/components/common/ThemeProvider';
+import { ErrorBoundary } from './src/components/app/ErrorBoundary';
+import { LocaleProvider } from './src/components/app/LocaleProvider';
+import { StartupGate } from './src/components/app/StartupGate';
+import { ThemeProvider } from './src/components/app/ThemeProvider';
 import { ServicesContext } from './src/hooks/useServices';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import type { Services } from './src/services/Services';

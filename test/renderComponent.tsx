@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { PaperProvider } from 'react-native-paper';
 import { createFakeServices } from '../dev/fakes/createFakeServices';
-import { FeedbackProvider } from '../src/components/common/FeedbackProvider';
+import { FeedbackProvider } from '../src/components/app/FeedbackProvider';
 import { LocaleContext } from '../src/hooks/useLocale';
 import { ReducedMotionContext } from '../src/hooks/useReducedMotion';
 import { ServicesContext } from '../src/hooks/useServices';

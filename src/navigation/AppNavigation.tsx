@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTheme } from 'react-native-paper';
-import { FeedbackProvider } from '../components/common/FeedbackProvider';
+import { FeedbackProvider } from '../components/app/FeedbackProvider';
 import { useAppSelector } from '../hooks/useAppStore';
 import { selectProfile } from '../store/selectors';
 import { type AppTheme, toNavigationTheme } from '../theme/themes';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
+import { useImportQueue } from '../components/import/useImportQueue';
 import { useOpenSheetIds } from '../components/ui/sheets/SheetHost';
 import { useAppDispatch } from '../hooks/useAppStore';
-import { useImportQueue } from '../hooks/useImportQueue';
 import { useServices } from '../hooks/useServices';
 import { ImportSheet } from '../screens/modals/import/ImportSheet';
 import { readImportSource } from '../store/transfer/fileThunks';

@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useImportQueue } from '../components/import/useImportQueue';
 import { CameraBackdrop } from '../components/scan/CameraBackdrop';
 import { CameraNotice } from '../components/scan/CameraNotice';
+import { useCameraAccess } from '../components/scan/useCameraAccess';
 import { Viewfinder } from '../components/scan/Viewfinder';
 import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
@@ -9,8 +11,6 @@ import { Screen } from '../components/ui/layout/Screen';
 import { parseTransferPayload } from '../domain/transferPayload';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { useAsyncHandler } from '../hooks/useAsyncHandler';
-import { useCameraAccess } from '../hooks/useCameraAccess';
-import { useImportQueue } from '../hooks/useImportQueue';
 import { useRunAction } from '../hooks/useRunAction';
 import { pickImportSources } from '../store/transfer/fileThunks';
 import type { RootScreenProps } from '../types/navigation';

@@ -2,14 +2,15 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/common/EmptyState';
 import { OrderNotFoundPage } from '../components/common/OrderNotFoundPage';
+import { SendTimesForm } from '../components/sendTimes/SendTimesForm';
 import { Screen } from '../components/ui/layout/Screen';
 import { LIMITS } from '../constants/limits';
 import { useAppSelector } from '../hooks/useAppStore';
 import { selectProfile } from '../store/selectors';
 import { selectOrdersToSend } from '../store/transfer/transferSelectors';
 import type { RootScreenProps } from '../types/navigation';
-import { type TimesDraft, TimesSentSheet } from './modals/sendTimes/TimesSentSheet';
-import { SendTimesForm } from './sendTimes/SendTimesForm';
+import type { TimesDraft } from '../types/transfer';
+import { TimesSentSheet } from './modals/transfer/TimesSentSheet';
 
 function NothingToSendPage({ isOrderMissing }: { isOrderMissing: boolean }) {
   const { t } = useTranslation();

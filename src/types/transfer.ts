@@ -55,3 +55,9 @@ export type TransferErrorCode =
   | 'endOrDurationRequired'
   | 'orderFileHasEntries'
   | 'mailFailed';
+
+/** What left the phone, as it was at that moment. */
+export interface TimesDraft {
+  channel: 'mail' | 'code';
+  payloads: TransferPayload[];
+}

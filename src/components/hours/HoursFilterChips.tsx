@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { HoursSelection } from '../../hooks/useHoursSelection';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
+import type { HoursSelection } from './useHoursSelection';
 
 export type HoursPicker = 'period' | 'employee' | 'order';
 

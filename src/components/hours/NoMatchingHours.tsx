@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ALL_TIME } from '../../domain/hours/period';
-import type { HoursSelection } from '../../hooks/useHoursSelection';
 import { EmptyState } from '../common/EmptyState';
+import type { HoursSelection } from './useHoursSelection';
 
 export function NoMatchingHours({ selection }: { selection: HoursSelection }) {
   const { t } = useTranslation();

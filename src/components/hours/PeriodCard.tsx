@@ -6,13 +6,13 @@ import { shiftPeriod } from '../../domain/hours/period';
 import { getIsoWeek } from '../../domain/time/calendar';
 import { formatMinutes } from '../../domain/time/durationText';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { HoursSelection } from '../../hooks/useHoursSelection';
 import { spacing } from '../../theme/metrics';
 import { Card } from '../ui/Card';
 import { Figure } from '../ui/Figure';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { PeriodChart } from './PeriodChart';
+import type { HoursSelection } from './useHoursSelection';
 
 interface PeriodCardProps {
   book: HoursBook;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import type { HoursTotals } from '../../domain/hours/hoursTotals';
-import type { HoursSelection } from '../../hooks/useHoursSelection';
 import { getTranslator } from '../../i18n/translator';
 import type { Language } from '../../types/profile';
 import type { Material } from '../../types/timeEntry';
@@ -8,6 +7,7 @@ import { MaterialRow } from '../entries/MaterialRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import type { HoursSection } from './HoursList';
 import { SubtotalRow } from './SubtotalRow';
+import type { HoursSelection } from './useHoursSelection';
 
 /** Pressing an employee or an order narrows the filter to it. */
 export function listTotalSections(

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { CameraStatus } from '../../hooks/useCameraAccess';
 import { useServices } from '../../hooks/useServices';
 import { EmptyState } from '../common/EmptyState';
 import type { ButtonProps } from '../ui/Button';
+import type { CameraStatus } from './useCameraAccess';
 
 type NoticeStatus = Exclude<CameraStatus, 'granted'>;
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { personNameSchema } from '../../domain/profile/profileSchemas';
 import { parseInput } from '../../domain/validation/parseInput';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { TextField } from '../ui/fields/TextField';
+import { useUpdateSettings } from './useUpdateSettings';
 
 /**
  * Saves when the field or the screen is left. Saving each keystroke would store the last letter

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { spacing } from '../../theme/metrics';
 import type { Profile, Role } from '../../types/profile';
 import { Card } from '../ui/Card';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { NameField } from './NameField';
+import { useUpdateSettings } from './useUpdateSettings';
 
 const ROLES: readonly Role[] = ['office', 'employee'];
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
-import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { resolveLanguage } from '../../i18n/translator';
 import { getDeviceCsvFormat } from '../../store/files/getDocumentContext';
 import type { CsvFormat, Language, RoundingMin } from '../../types/profile';
 import { OptionRow } from './OptionRow';
+import { useUpdateSettings } from './useUpdateSettings';
 
 const EXAMPLE_WORKED_MINUTES = 67;
 const ROUNDING_EXAMPLES = [

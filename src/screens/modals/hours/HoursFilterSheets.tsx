@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HoursPicker } from '../../../components/hours/HoursFilterChips';
+import type { HoursSelection } from '../../../components/hours/useHoursSelection';
 import { OptionSheet } from '../../../components/ui/sheets/OptionSheet';
 import { listOrdersByLastEntry } from '../../../domain/hours/filterEntries';
 import { sumByEmployee } from '../../../domain/hours/subtotals';
-import type { HoursSelection } from '../../../hooks/useHoursSelection';
 import type { OrderAggregate } from '../../../types/order';
 import { PeriodSheet } from './PeriodSheet';
 

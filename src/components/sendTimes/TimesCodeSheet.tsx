@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CodeArea } from '../../../components/transfer/CodeArea';
-import { Banner } from '../../../components/ui/Banner';
-import { Button } from '../../../components/ui/Button';
-import { BottomSheet } from '../../../components/ui/sheets/BottomSheet';
-import { buildTimesCodePayload } from '../../../domain/transfer/buildPayload';
-import { encodeQrText } from '../../../domain/transfer/encodePayload';
-import { isUnsentSignature } from '../../../domain/transfer/unsentChanges';
-import type { OrderAggregate } from '../../../types/order';
-import type { Profile } from '../../../types/profile';
-import type { TransferPayload } from '../../../types/transfer';
+import { buildTimesCodePayload } from '../../domain/transfer/buildPayload';
+import { encodeQrText } from '../../domain/transfer/encodePayload';
+import { isUnsentSignature } from '../../domain/transfer/unsentChanges';
+import type { OrderAggregate } from '../../types/order';
+import type { Profile } from '../../types/profile';
+import type { TransferPayload } from '../../types/transfer';
+import { CodeArea } from '../transfer/CodeArea';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { BottomSheet } from '../ui/sheets/BottomSheet';
 
 interface TimesCodeSheetProps {
   aggregate: OrderAggregate;

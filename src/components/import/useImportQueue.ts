@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import type { ImportSource } from '../domain/transfer/importFiles';
+import type { ImportSource } from '../../domain/transfer/importFiles';
 
 interface ImportRequest {
   key: number;

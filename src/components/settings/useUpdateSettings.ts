@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import type { Settings } from '../domain/profile/profileSchemas';
-import { updateSettings } from '../store/profile/profileThunks';
-import { useAppDispatch } from './useAppStore';
-import { useRunAction } from './useRunAction';
+import type { Settings } from '../../domain/profile/profileSchemas';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useRunAction } from '../../hooks/useRunAction';
+import { updateSettings } from '../../store/profile/profileThunks';
 
 /** Returns a function that stores some settings, and shows a failure. */
 export function useUpdateSettings() {

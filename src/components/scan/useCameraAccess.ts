@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import type { CameraPermission } from '../services/QrScanner';
-import { useOnForeground } from './useOnForeground';
-import { useServices } from './useServices';
+import { useOnForeground } from '../../hooks/useOnForeground';
+import { useServices } from '../../hooks/useServices';
+import type { CameraPermission } from '../../services/QrScanner';
 
 /** `off` means that the user has not asked for the camera. */
 export type CameraStatus = 'off' | 'asking' | 'denied' | 'unavailable' | 'granted';

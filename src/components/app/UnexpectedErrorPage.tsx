@@ -4,9 +4,9 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { describeError } from '../../i18n/describeError';
 import { exportAllData } from '../../store/dataExport/exportAllData';
 import { selectProfile } from '../../store/selectors';
+import { ErrorState } from '../common/ErrorState';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ErrorState } from './ErrorState';
 import { StartupPage } from './StartupPage';
 
 /** Offers the export, because an error that recurs at each start puts Settings out of reach. */

@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
-import { ALL_TIME, getPeriodAround } from '../domain/hours/period';
-import { findOrder } from '../domain/orders/orderAggregate';
-import type { HoursFilter, Period } from '../types/hours';
-import type { OrderAggregate } from '../types/order';
-import { useToday } from './useToday';
+import { ALL_TIME, getPeriodAround } from '../../domain/hours/period';
+import { findOrder } from '../../domain/orders/orderAggregate';
+import { useToday } from '../../hooks/useToday';
+import type { HoursFilter, Period } from '../../types/hours';
+import type { OrderAggregate } from '../../types/order';
 
 interface Choices extends Omit<HoursFilter, 'range'> {
   /** `null` follows the current week. */

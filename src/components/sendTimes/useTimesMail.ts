@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { buildTimesMail, type TimesFormat } from '../documents/timesMail';
-import { buildTimesReport } from '../documents/timesReport';
-import { getDocumentContext } from '../store/files/getDocumentContext';
-import type { OrderRecords } from '../types/order';
-import type { Profile } from '../types/profile';
-import { useLocale } from './useLocale';
+import { buildTimesMail, type TimesFormat } from '../../documents/timesMail';
+import { buildTimesReport } from '../../documents/timesReport';
+import { useLocale } from '../../hooks/useLocale';
+import { getDocumentContext } from '../../store/files/getDocumentContext';
+import type { OrderRecords } from '../../types/order';
+import type { Profile } from '../../types/profile';
 
 /** Builds the mail once for the preview and for sending, so that the two cannot differ. */
 export function useTimesMail(

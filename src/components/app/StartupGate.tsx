@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectStartupStatus } from '../../store/selectors';
 import { loadData } from '../../store/startup/loadData';
+import { EmptyState } from '../common/EmptyState';
+import { ErrorState } from '../common/ErrorState';
 import { Logo } from '../ui/Logo';
-import { EmptyState } from './EmptyState';
-import { ErrorState } from './ErrorState';
 import { StartupPage } from './StartupPage';
 
 /** Renders `children` once the stored data is loaded, and until then the reason why it is not. */

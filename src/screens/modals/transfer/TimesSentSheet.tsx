@@ -3,14 +3,8 @@ import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useSnackbar } from '../../../hooks/useSnackbar';
 import { markSent } from '../../../store/transfer/transferThunks';
-import type { TransferPayload } from '../../../types/transfer';
-import { SentQuestionSheet } from '../transfer/SentQuestionSheet';
-
-/** What left the phone, as it was at that moment. */
-export interface TimesDraft {
-  channel: 'mail' | 'code';
-  payloads: TransferPayload[];
-}
+import type { TimesDraft } from '../../../types/transfer';
+import { SentQuestionSheet } from './SentQuestionSheet';
 
 interface TimesSentSheetProps {
   draft: TimesDraft;
