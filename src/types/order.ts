@@ -73,6 +73,8 @@ export interface OrderSummary {
   plannedMinutes: number | null;
   recordedMinutes: number;
   uninvoicedMinutes: number;
+  /** True when this device recorded any of the entries. */
+  hasOwnEntries: boolean;
   unsentMinutes: number;
   unsentEntryCount: number;
   /** Unsent entries, deletions, signatures and Mark done. */

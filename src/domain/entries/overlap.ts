@@ -38,11 +38,9 @@ function listEntriesNear(
   return orders
     .filter(({ summary }) => summary.lastEntryDate !== null && summary.lastEntryDate >= lowerBound)
     .flatMap(({ entries }) =>
-      entries.filter(
-        (entry): entry is IntervalEntry =>
-          entry.start < upperBound && hasCurrentInterval(entry) && entry.end >= lowerBound,
-      ),
-    );
+      entries.filter(entry => (entry.end ?? '') >= lowerBound && entry.start < upperBound),
+    )
+    .filter(hasCurrentInterval);
 }
 
 function toMinuteInterval({ id, start, end }: WorkInterval) {

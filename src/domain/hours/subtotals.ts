@@ -93,5 +93,8 @@ export function sumByOperation({ order, entries }: OrderEntries): NamedSubtotal[
 }
 
 export function sumOrderMaterials(orders: readonly OrderEntries[]): Material[] {
-  return sumMaterials(orders.flatMap(({ entries }) => entries.flatMap(entry => entry.materials)));
+  const entriesWithMaterials = orders.flatMap(({ entries }) =>
+    entries.filter(entry => entry.materials.length > 0),
+  );
+  return sumMaterials(entriesWithMaterials.flatMap(entry => entry.materials));
 }

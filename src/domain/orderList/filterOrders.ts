@@ -1,6 +1,7 @@
 import type { OrderAggregate, OrderStatus, WorkOrder } from '../../types/order';
+import { groupBy } from '../../utils/collections';
 import { normalizeSearchText } from '../../utils/text';
-import { listOrdersWithStatus, listUnarchivedOrders } from '../orders/orderSorting';
+import { listOpenOrders, listOrdersWithStatus, listUnarchivedOrders } from '../orders/orderSorting';
 
 /** `all` leaves out archived orders. */
 export type StatusFilter = OrderStatus | 'all';
@@ -40,12 +41,15 @@ export function filterOrdersByStatus(orders: readonly OrderAggregate[], filter: 
 
 export function countOrdersByStatus(orders: readonly OrderAggregate[]): StatusCounts {
   const countOrders = (filter: StatusFilter) => filterOrdersByStatus(orders, filter).length;
+  // Open orders are sorted by due date, not by status, so they are counted in one pass.
+  const openOrders = groupBy(listOpenOrders(orders), ({ order }) => order.status);
+  const countOpenOrders = (status: OrderStatus) => openOrders.get(status)?.length ?? 0;
   return {
     all: countOrders('all'),
-    draft: countOrders('draft'),
-    handed_out: countOrders('handed_out'),
-    received: countOrders('received'),
-    in_progress: countOrders('in_progress'),
+    draft: countOpenOrders('draft'),
+    handed_out: countOpenOrders('handed_out'),
+    received: countOpenOrders('received'),
+    in_progress: countOpenOrders('in_progress'),
     done: countOrders('done'),
     invoiced: countOrders('invoiced'),
     archived: countOrders('archived'),

@@ -3,7 +3,7 @@ import type { IsoDate } from '../../types/time';
 import type { TimeEntry } from '../../types/timeEntry';
 import { findBoundaryIndex } from '../../utils/collections';
 import { isOwnEntry, sumDurationMinutes } from '../entries/entryState';
-import { listOrdersWithStatus } from '../orders/orderSorting';
+import { listOpenOrders, listOrdersWithStatus } from '../orders/orderSorting';
 import { getWeekRange } from '../time/calendar';
 import { getLocalDate } from '../time/timestamps';
 
@@ -61,8 +61,9 @@ export function findLastWork(
   displayName: string,
 ): LastWork | undefined {
   let lastWork: LastWork | undefined;
-  listOrdersWithStatus(orders, 'in_progress').forEach(({ order, entries }) => {
-    const entry = findLastOwnEntry(entries, displayName);
+  listOpenOrders(orders).forEach(({ order, entries, summary }) => {
+    const isCandidate = summary.hasOwnEntries && order.status === 'in_progress';
+    const entry = isCandidate && findLastOwnEntry(entries, displayName);
     if (entry && entry.start > (lastWork?.entry.start ?? '')) {
       lastWork = { order, entry };
     }

@@ -1,6 +1,5 @@
 import type { OrderAggregate, OrderStatus, WorkOrder } from '../../types/order';
 import type { Role } from '../../types/profile';
-import { isOwnEntry } from '../entries/entryState';
 import { canMarkInvoiced, canUndoInvoicing } from './invoicing';
 import { canMarkDone, canRecordTime } from './orderStatus';
 
@@ -57,12 +56,12 @@ export function requiresInvoicing(order: WorkOrder, role: Role): boolean {
   return role === 'office' || order.originDeviceId !== null;
 }
 
-function hasTimesToSend({ order, entries, summary }: OrderAggregate): boolean {
+function hasTimesToSend({ order, summary }: OrderAggregate): boolean {
   return (
     summary.unsentChangeCount > 0 ||
     order.completion !== null ||
     order.entryDeletions.some(deletion => deletion.isOwnEntry) ||
-    entries.some(isOwnEntry)
+    summary.hasOwnEntries
   );
 }
 

@@ -5,7 +5,7 @@ import type { Signature } from '../../types/signature';
 import type { TimeEntry } from '../../types/timeEntry';
 import { compareStrings, insertSorted } from '../../utils/collections';
 import { fail, succeed } from '../../utils/result';
-import { isUnsentEntry } from '../entries/entryState';
+import { isOwnEntry } from '../entries/entryState';
 import { getLocalDate } from '../time/timestamps';
 import { countUnsentNonEntryChanges } from '../transfer/unsentChanges';
 import { sumPlannedMinutes } from './operations';
@@ -14,6 +14,7 @@ import { sumPlannedMinutes } from './operations';
 function summarizeOrder(records: OrderRecords): OrderSummary {
   let recordedMinutes = 0;
   let uninvoicedMinutes = 0;
+  let hasOwnEntries = false;
   let unsentMinutes = 0;
   let unsentEntryCount = 0;
   let lastTimestamp = '';
@@ -22,7 +23,9 @@ function summarizeOrder(records: OrderRecords): OrderSummary {
     if (entry.invoicedAt === null) {
       uninvoicedMinutes += entry.durationMin;
     }
-    if (isUnsentEntry(entry)) {
+    const isOwn = isOwnEntry(entry);
+    hasOwnEntries ||= isOwn;
+    if (isOwn && entry.sentAt === null) {
       unsentMinutes += entry.durationMin;
       unsentEntryCount += 1;
     }
@@ -35,6 +38,7 @@ function summarizeOrder(records: OrderRecords): OrderSummary {
     plannedMinutes: sumPlannedMinutes(records.order.operations),
     recordedMinutes,
     uninvoicedMinutes,
+    hasOwnEntries,
     unsentMinutes,
     unsentEntryCount,
     unsentChangeCount: unsentEntryCount + countUnsentNonEntryChanges(records),

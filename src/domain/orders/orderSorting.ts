@@ -53,6 +53,11 @@ export function listOrdersWithStatus(orders: readonly OrderAggregate[], status: 
 }
 
 /** `orders` must be sorted by `compareOrders`. */
+export function listOpenOrders(orders: readonly OrderAggregate[]) {
+  return orders.slice(0, findRankIndex(orders, OPEN_RANK + 1));
+}
+
+/** `orders` must be sorted by `compareOrders`. */
 export function listUnarchivedOrders(orders: readonly OrderAggregate[]) {
   return orders.slice(0, findRankIndex(orders, STATUS_RANKS.archived));
 }
