@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import type { DateRange, IsoDate, TimeOfDay } from '../src/types/time';
+import { requireValue } from './factories/unwrap';
 
 // The calendar and the clock face need a measured layout, so tests answer in their place.
 function confirmPicker(choice: object) {
@@ -23,7 +24,9 @@ export async function pickDate(fieldLabel: string, date: IsoDate): Promise<void>
 export async function pickTime(fieldLabel: string, time: TimeOfDay): Promise<void> {
   const [hours, minutes] = time.split(':').map(Number);
   await openField(fieldLabel);
-  confirmPicker({ hours, minutes });
+  const hoursInput = requireValue(screen.getAllByPlaceholderText('00')[0]);
+  fireEvent(hoursInput, 'change', { hours, minutes });
+  await userEvent.press(screen.getByRole('button', { name: 'OK' }));
 }
 
 /** Answers a range picker that is already open. */

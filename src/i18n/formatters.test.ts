@@ -41,9 +41,9 @@ test.each([
 });
 
 test.each([
-  { time: '00:05', expected: '12:05 AM' },
-  { time: '12:00', expected: '12:00 PM' },
-  { time: '16:30', expected: '4:30 PM' },
+  { time: '00:05', expected: '12:05\u00a0AM' },
+  { time: '12:00', expected: '12:00\u00a0PM' },
+  { time: '16:30', expected: '4:30\u00a0PM' },
 ])('writes $time as $expected on a 12-hour clock', ({ time, expected }) => {
   expect(buildFormatters({ uses24HourClock: false }).formatTime(time)).toBe(expected);
 });

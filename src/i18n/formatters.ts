@@ -80,13 +80,13 @@ export function createFormatters({ language, today, uses24HourClock, timeZone }:
     return applyPattern(date, `${patterns.dayMonth} YYYY`);
   }
 
-  /** `16:30` or `4:30 PM`. */
+  /** `16:30` or `4:30 PM`, with a no-break space. */
   function formatTime(time: TimeOfDay): string {
     if (uses24HourClock) {
       return time;
     }
     const hours = Number(time.slice(0, 2));
-    return `${hours % 12 || 12}:${time.slice(3)} ${hours < 12 ? 'AM' : 'PM'}`;
+    return `${hours % 12 || 12}:${time.slice(3)}\u00a0${hours < 12 ? 'AM' : 'PM'}`;
   }
 
   return {

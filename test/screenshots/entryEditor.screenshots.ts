@@ -144,3 +144,13 @@ defineScenario('write-failed', { data: createEmployeeData }, async phone => {
   await phone.evaluate(({ services }) => services.keyValueStore.failNextWrite());
   await pressButtons(phone, phone.t('entryEditor.save'));
 });
+
+defineScenario(
+  'time-picker-typing',
+  { data: createEmployeeData, locale: { uses24HourClock: false } },
+  async phone => {
+    await openEditor(phone, '8:00 AM');
+    await phone.page.getByRole('button', { name: `${phone.t('entryEditor.end')},` }).click();
+    await phone.page.getByRole('button', { name: phone.t('common.typeTime') }).click();
+  },
+);

@@ -80,12 +80,12 @@ export const scan: typeof english = {
     finished: '{{name}} ist mit {{number}} fertig.',
     finishedUnnamed: 'Die Arbeit an {{number}} ist als fertig gemeldet.',
     preview: {
-      reopened: '{{number}} wird wieder geöffnet, weil sich die Stunden ändern.',
+      reopened: '{{number}} wird wieder geöffnet, weil es Neues abzurechnen gibt.',
       markedDone: 'Der Auftrag wird als erledigt markiert.',
       markedDoneAgain: 'Danach wird der Auftrag erneut als erledigt markiert.',
     },
     result: {
-      reopened: '{{number}} wurde wieder geöffnet, weil sich die Stunden geändert haben.',
+      reopened: '{{number}} wurde wieder geöffnet, weil es Neues abzurechnen gibt.',
       markedDone: 'Der Auftrag ist jetzt erledigt.',
       markedDoneAgain: 'Danach wurde der Auftrag erneut als erledigt markiert.',
     },

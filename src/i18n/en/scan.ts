@@ -77,12 +77,12 @@ export const scan = {
     finished: '{{name}} has finished {{number}}.',
     finishedUnnamed: 'Work on {{number}} is reported as finished.',
     preview: {
-      reopened: '{{number}} will be reopened, because its hours change.',
+      reopened: '{{number}} will be reopened, because there is something new to invoice.',
       markedDone: 'The order will be marked done.',
       markedDoneAgain: 'After reopening, the order will be marked done again.',
     },
     result: {
-      reopened: '{{number}} was reopened, because its hours changed.',
+      reopened: '{{number}} was reopened, because there is something new to invoice.',
       markedDone: 'The order is now done.',
       markedDoneAgain: 'After reopening, the order was marked done again.',
     },

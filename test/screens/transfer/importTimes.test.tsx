@@ -146,7 +146,9 @@ describe('the result', () => {
 
     await pressControl('Import');
 
-    expect(screen.getByText('WO-0001 was reopened, because its hours changed.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('WO-0001 was reopened, because there is something new to invoice.'),
+    ).toBeOnTheScreen();
   });
 
   test('says that a reopened order is done again when its sender has finished', async () => {

@@ -101,6 +101,11 @@ const styles = StyleSheet.create({
   overlay: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
   shrink: { flexGrow: 0, flexShrink: 1 },
-  content: { gap: 14, paddingHorizontal: SHEET_MARGIN, paddingBottom: 14 },
-  footer: { gap: spacing.sm, paddingHorizontal: SHEET_MARGIN, paddingBottom: spacing.md },
+  content: { gap: 14, paddingHorizontal: SHEET_MARGIN, paddingBottom: 6 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: SHEET_MARGIN,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 });
