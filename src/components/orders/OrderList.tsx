@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { StatusFilter } from '../../domain/orderList/filterOrders';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectListedOrders, selectStatusCounts } from '../../store/orderList/orderListSelectors';
@@ -17,9 +17,16 @@ import { OfficeSummaryCard } from './OfficeSummaryCard';
 import { OrderCard } from './OrderCard';
 import { StatusChips } from './StatusChips';
 
+/** Below this width, the long placeholder of the search field would be cut off. */
+const MIN_LONG_SEARCH_WIDTH = 340;
+
 export function OrderList({ isOffice }: { isOffice: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const searchLabel = t(
+    width / fontScale < MIN_LONG_SEARCH_WIDTH ? 'orders.shortSearch' : 'orders.search',
+  );
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<StatusFilter>('all');
   const orders = useAppSelector(state => selectListedOrders(state, query, filter));
@@ -60,7 +67,7 @@ export function OrderList({ isOffice }: { isOffice: boolean }) {
           <ExportReminderBanner />
           {/* A search needs the room for its results above the keyboard. */}
           {query === '' && summaryCard}
-          <SearchField label={t('orders.search')} value={query} onChangeText={setQuery} />
+          <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
           <StatusChips counts={counts} value={filter} onChange={setFilter} />
         </View>
       }

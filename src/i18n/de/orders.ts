@@ -3,6 +3,7 @@ import type { orders as english } from '../en/orders';
 export const orders: typeof english = {
   title: 'Aufträge',
   search: 'Auftrag, Kunde, Baustelle',
+  shortSearch: 'Auftrag suchen',
   create: 'Auftrag anlegen',
   scanOrImport: 'Auftrag importieren',
   noDueDate: 'Kein Termin',

@@ -15,7 +15,7 @@ export const report: typeof english = {
   mail: {
     heading: 'Stundenbericht {{dates}}',
     customer: 'Kunde: {{name}}',
-    site: 'Einsatzort: {{address}}',
+    site: 'Baustelle: {{address}}',
     invoiced: 'abgerechnet',
     byDay: 'Nach Tag',
     moreLines: '… und {{omittedCount}} weitere in der Tabelle im Anhang',

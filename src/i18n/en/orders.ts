@@ -1,6 +1,7 @@
 export const orders = {
   title: 'Work orders',
   search: 'Search orders, customers, sites',
+  shortSearch: 'Search orders',
   create: 'Create order',
   scanOrImport: 'Scan or import order',
   noDueDate: 'No due date',
