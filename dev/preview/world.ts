@@ -1,3 +1,5 @@
+import { generateData } from '../../benchmark/data/generateData';
+import { toLocalDate } from '../../src/domain/time/timestamps';
 import type { Role } from '../../src/types/profile';
 import type { FakeClock } from '../fakes/createFakeClock';
 import type { PhoneHandle } from '../phone/PhoneHandle';
@@ -36,6 +38,15 @@ export async function openWorld(): Promise<World> {
 export async function installDemoData(world: World): Promise<void> {
   for (const role of PHONE_ROLES) {
     await world.storages[role].replaceValues(await createStoredValues(role, world.clock));
+  }
+}
+
+/** The benchmark's data. The two phones share no orders. */
+export async function installFiveYearsOfData(world: World): Promise<void> {
+  const today = toLocalDate(world.clock.getEpochMs(), world.clock);
+  for (const [index, role] of PHONE_ROLES.entries()) {
+    const data = generateData({ seed: index + 1, entryCount: 50_000, today, role });
+    await world.storages[role].replaceValues(await createStoredValues(data, world.clock));
   }
 }
 

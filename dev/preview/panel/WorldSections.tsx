@@ -1,6 +1,6 @@
 import { useRepeatedRender } from '../../useRepeatedRender';
 import type { PreviewSettings } from '../previewSettings';
-import { eraseData, installDemoData, type World } from '../world';
+import { eraseData, installDemoData, installFiveYearsOfData, type World } from '../world';
 import { Choice, Section } from './controls';
 
 const CLOCK_STEPS = [
@@ -61,6 +61,11 @@ export function WorldSections({
         <div className="row">
           <button onClick={() => resetWorld(() => eraseData(world))}>Fresh install</button>
           <button onClick={() => resetWorld(() => installDemoData(world))}>Reset demo data</button>
+        </div>
+        <div className="row">
+          <button onClick={() => resetWorld(() => installFiveYearsOfData(world))}>
+            Five years of data
+          </button>
         </div>
       </Section>
     </>

@@ -19,10 +19,16 @@ const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
 let browserLaunch: Promise<Browser> | null = null;
 const consoleProblems: string[] = [];
 
+/** `openPage` calls this without `extraArguments`, unless the browser already runs. */
+export function launchBrowser(extraArguments: string[] = []): Promise<Browser> {
+  const args = [...LAUNCH_ARGUMENTS, ...extraArguments];
+  browserLaunch ??= chromium.launch({ executablePath: findChromium(), args });
+  return browserLaunch;
+}
+
 /** Opens a blank page in a browser context of its own, which shares no storage with others. */
 export async function openPage(options: BrowserContextOptions): Promise<Page> {
-  browserLaunch ??= chromium.launch({ executablePath: findChromium(), args: LAUNCH_ARGUMENTS });
-  const browser = await browserLaunch;
+  const browser = await launchBrowser();
   const page = await browser.newPage({
     baseURL: process.env.PREVIEW_URL,
     timezoneId: DEFAULT_TIME_ZONE,
