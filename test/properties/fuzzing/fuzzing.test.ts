@@ -84,6 +84,8 @@ async function expectImportOrRefusal(
 
   const result = await importFile(phone);
 
+  // An exception that the app catches and logs would otherwise pass for a refusal.
+  expect(phone.services.logger.errors).toEqual([]);
   if (result.ok) {
     await expectDurableData(phone);
     return;
