@@ -6,6 +6,7 @@ import { formatNumber } from '../i18n/formatNumber';
 import type { Language } from '../types/profile';
 import type { Material } from '../types/timeEntry';
 import { groupBy } from '../utils/collections';
+import { memoize } from '../utils/memoize';
 import { normalizeName } from '../utils/text';
 import type { DocumentContext } from './documentContext';
 import { sumRowMinutes, type ReportRow } from './reportRows';
@@ -24,17 +25,28 @@ export function formatMaterials(materials: readonly Material[], language: Langua
     .join(' · ');
 }
 
-/** Returns `WO-0012 Bathroom renovation – Tiling: 2024-05-06 07:30–12:00, break 30, 4:00 h`. */
-export function formatEntryLine({ order, entry }: ReportRow, { t }: DocumentContext): string {
-  const { start, end } = entry;
-  const subject = `${order.number} ${order.title} – ${getOperationName(order, entry.operationId)}`;
-  const hours = t('common.hours', { duration: formatMinutes(entry.durationMin) });
-  if (end === null) {
-    return `${subject}: ${getLocalDate(start)}, ${hours}`;
-  }
-  const interval = `${getLocalTime(start)}–${getLocalTime(end)}${formatDayOffset(start, end)}`;
-  const breakText = t('common.breakMinutes', { minutes: entry.breakMin });
-  return `${subject}: ${getLocalDate(start)} ${interval}, ${breakText}, ${hours}`;
+/** Its lines read `WO-0012 Bathroom renovation – Tiling: 2024-05-06 07:30–12:00, break 30, 4:00 h`. */
+function createLineFormatter({ t }: DocumentContext) {
+  // Translating takes most of a line's time, and thousands of entries share a few values.
+  const formatHours = memoize((minutes: number) =>
+    t('common.hours', { duration: formatMinutes(minutes) }),
+  );
+  const formatBreak = memoize((minutes: number) => t('common.breakMinutes', { minutes }));
+
+  return ({ order, entry }: ReportRow): string => {
+    const { start, end } = entry;
+    const subject = `${order.number} ${order.title} – ${getOperationName(order, entry.operationId)}`;
+    const hours = formatHours(entry.durationMin);
+    if (end === null) {
+      return `${subject}: ${getLocalDate(start)}, ${hours}`;
+    }
+    const interval = `${getLocalTime(start)}–${getLocalTime(end)}${formatDayOffset(start, end)}`;
+    return `${subject}: ${getLocalDate(start)} ${interval}, ${formatBreak(entry.breakMin)}, ${hours}`;
+  };
+}
+
+export function formatEntryLine(row: ReportRow, context: DocumentContext): string {
+  return createLineFormatter(context)(row);
 }
 
 /** Returns the lines that stand indented beneath an entry's line. */
@@ -54,12 +66,13 @@ export function formatTotalLine(rows: readonly ReportRow[], { t }: DocumentConte
 
 /** Returns the text form: a heading and the lines of each employee, and then the total. */
 export function buildHoursText(rows: readonly ReportRow[], context: DocumentContext): string {
+  const formatLine = createLineFormatter(context);
   const rowsByEmployee = groupBy(rows, ({ entry }) => normalizeName(entry.employeeName));
   const sections = [...rowsByEmployee.values()].map(employeeRows =>
     [
       context.t('documents.employeeHeading', { name: employeeRows[0]?.entry.employeeName }),
       ...employeeRows.flatMap(row => [
-        formatEntryLine(row, context),
+        formatLine(row),
         ...listEntryDetails(row, context).map(line => `${INDENT}${line}`),
       ]),
     ].join('\n'),

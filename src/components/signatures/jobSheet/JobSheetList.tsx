@@ -17,6 +17,7 @@ export function JobSheetList({ items, children }: JobSheetListProps) {
       renderItem={({ item }) => <JobSheetRow item={item} />}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       initialNumToRender={20}
+      windowSize={5}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />

@@ -63,6 +63,7 @@ function OptionList<Value extends OptionValue>({
       <FlatList
         data={matches}
         keyExtractor={option => String(option.value)}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
         ListEmptyComponent={
