@@ -3,7 +3,7 @@ import type { CameraPermission, CameraViewProps, QrScanner } from '../../src/ser
 import { createEmitter } from './createEmitter';
 
 /** A real camera sees a code on many frames before the app can react to the first. */
-const FRAMES_PER_SIGHTING = 3;
+const REPEATED_FRAME_COUNT = 3;
 
 export interface FakeCamera {
   permission: CameraPermission;
@@ -52,8 +52,8 @@ export function createFakeQrScanner({
     }
   }
 
-  function captureSighting(): void {
-    for (let frameIndex = 0; frameIndex < FRAMES_PER_SIGHTING; frameIndex += 1) {
+  function captureFrames(): void {
+    for (let frameIndex = 0; frameIndex < REPEATED_FRAME_COUNT; frameIndex += 1) {
       captureFrame();
     }
   }
@@ -73,7 +73,7 @@ export function createFakeQrScanner({
       }
       const unsubscribe = frames.subscribe(text => reportCode(text));
       reportStarted({ hasTorch: camera.hasTorch });
-      captureSighting();
+      captureFrames();
       return unsubscribe;
     }, [isActive]);
 
@@ -99,7 +99,7 @@ export function createFakeQrScanner({
     },
     showCode(text) {
       codeInView = text;
-      captureSighting();
+      captureFrames();
     },
     hideCode() {
       codeInView = null;

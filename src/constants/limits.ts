@@ -38,3 +38,4 @@ export const LIMITS = {
 } as const;
 
 export const BYTES_PER_MEGABYTE = 1_000_000;
+export const MAX_STORED_VALUE_BYTES = LIMITS.maxStoredValueMegabytes * BYTES_PER_MEGABYTE;

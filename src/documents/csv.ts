@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import type { CsvFormat } from '../types/profile';
+import { BYTE_ORDER_MARK } from '../utils/text';
 
-const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_START_PATTERN = /^[=+\-@\t\r]/;
 
 /**

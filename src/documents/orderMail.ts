@@ -1,3 +1,4 @@
+import { formatOrderHeading } from '../domain/orders/orderHeading';
 import { formatMinutes } from '../domain/time/durationText';
 import { buildOrderPayload } from '../domain/transfer/buildPayload';
 import { encodeFileText } from '../domain/transfer/encodePayload';
@@ -37,7 +38,7 @@ function buildSummary(order: WorkOrder, context: DocumentContext): string {
   );
   const operationLines = order.operations.map(operation => formatOperationLine(operation, context));
   const sections = [
-    [`${order.number} ${order.title}`, ...fieldLines],
+    [formatOrderHeading(order), ...fieldLines],
     [t('handOut.mail.operations'), ...operationLines],
     ...(order.notes ? [[`${t('handOut.fields.notes')}:`, order.notes]] : []),
     [t('handOut.mail.instruction')],

@@ -1,10 +1,12 @@
 import type { HoursBook } from '../domain/hours/hoursBook';
 import { buildHoursTotals } from '../domain/hours/hoursTotals';
 import type { Subtotal } from '../domain/hours/subtotals';
+import { formatOrderHeading } from '../domain/orders/orderHeading';
 import { formatMinutes } from '../domain/time/durationText';
 import type { HoursFilter } from '../types/hours';
 import type { OrderAggregate } from '../types/order';
 import type { Material } from '../types/timeEntry';
+import { joinDetails } from '../utils/text';
 import { formatReportTotal } from './decimalHours';
 import type { DocumentContext } from './documentContext';
 import { formatQuantity } from './hoursText';
@@ -98,7 +100,7 @@ function listSections(book: HoursBook, filter: HoursFilter, context: TextContext
       formatSubtotal(employee.name, employee),
     ),
     formatSection(t('hours.totals.orders'), totals.orders, ({ order, ...subtotal }) =>
-      formatSubtotal(`${order.number} ${order.title} (${order.customerName})`, subtotal),
+      formatSubtotal(`${formatOrderHeading(order)} (${order.customerName})`, subtotal),
     ),
     formatSection(t('report.mail.byDay'), days.length <= MAX_DAY_COUNT ? days : [], day =>
       formatLine(day.date, day.minutes),
@@ -129,7 +131,7 @@ export function buildReportMail(
     selection,
     book,
     tables: hasMaterials ? ['hours', 'materials'] : ['hours'],
-    subject: [rangeLine, filterLine].filter(Boolean).join(' · '),
+    subject: joinDetails([rangeLine, filterLine]),
     body: [heading, ...listSections(book, filter, context)].filter(Boolean).join('\n\n'),
   };
 }

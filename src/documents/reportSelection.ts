@@ -1,7 +1,9 @@
+import { formatOrderHeading } from '../domain/orders/orderHeading';
 import type { Translator } from '../i18n/translator';
 import type { HoursFilter } from '../types/hours';
 import type { WorkOrder } from '../types/order';
 import type { DateRange } from '../types/time';
+import { joinDetails } from '../utils/text';
 import { buildFileName } from './fileNames';
 
 /** What a report covers. `order` is the one that `filter.orderId` names. */
@@ -26,13 +28,11 @@ export function describeFilters(
   { filter, order }: Omit<ReportSelection, 'range'>,
   t: Translator,
 ): string {
-  return [
-    order && `${order.number} ${order.title}`,
+  return joinDetails([
+    order && formatOrderHeading(order),
     filter.employeeName,
     filter.isUninvoicedOnly && t('hours.notInvoiced'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 /** Returns a name such as `hours-WO-0012-Alex-2027-01-11-2027-01-17.csv`. */

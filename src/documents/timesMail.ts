@@ -1,3 +1,4 @@
+import { formatOrderHeading } from '../domain/orders/orderHeading';
 import { buildTimesFilePayload } from '../domain/transfer/buildPayload';
 import { encodeFileText } from '../domain/transfer/encodePayload';
 import type { OrderRecords } from '../types/order';
@@ -63,7 +64,7 @@ function buildTransferFiles(
   return succeed(files);
 }
 
-function nameReportFile(
+function buildAttachmentName(
   content: TimesMailContent,
   subject: 'times' | 'materials',
   extension: string,
@@ -81,13 +82,13 @@ function buildTables(content: TimesMailContent, context: DocumentContext): Times
   }
   const hoursTable: TimesAttachment = {
     kind: 'hours',
-    name: nameReportFile(content, 'times', 'csv', context),
+    name: buildAttachmentName(content, 'times', 'csv', context),
     text: buildHoursCsv(rows, context, { includesNotes: true }),
   };
   if (!hasMaterials(rows)) {
     return [hoursTable];
   }
-  const name = nameReportFile(content, 'materials', 'csv', context);
+  const name = buildAttachmentName(content, 'materials', 'csv', context);
   return [hoursTable, { kind: 'materials', name, text: buildMaterialsCsv(rows, context) }];
 }
 
@@ -109,7 +110,7 @@ function buildEntryText(
   if (text.length <= MAX_BODY_TEXT_LENGTH) {
     return { text, files: [] };
   }
-  const name = nameReportFile(content, 'times', 'txt', context);
+  const name = buildAttachmentName(content, 'times', 'txt', context);
   return {
     text: `${t('sendTimes.mail.seeTextFile', { name })}\n${totalLine}`,
     files: [{ kind: 'text', name, text }],
@@ -119,7 +120,7 @@ function buildEntryText(
 function buildSubject(content: TimesMailContent, { t }: DocumentContext): string {
   const order = getSingleOrder(content);
   const orders = order
-    ? `${order.number} ${order.title}`
+    ? formatOrderHeading(order)
     : t('common.orderCount', { count: content.orders.length });
   return t('sendTimes.mail.subject', { name: content.profile.displayName, orders });
 }

@@ -12,7 +12,7 @@ export interface TimesReport {
   hasOptionalEntries: boolean;
 }
 
-function reportOrder(records: OrderRecords, includesSent: boolean, { t }: DocumentContext) {
+function buildOrderReport(records: OrderRecords, includesSent: boolean, { t }: DocumentContext) {
   const { order, signatures } = records;
   const { number } = order;
   const { entries, replacesEarlierMails } = listReportedEntries(records, { includesSent });
@@ -35,7 +35,7 @@ export function buildTimesReport(
   { includesSent }: { includesSent: boolean },
   context: DocumentContext,
 ): TimesReport {
-  const reports = orders.map(records => reportOrder(records, includesSent, context));
+  const reports = orders.map(records => buildOrderReport(records, includesSent, context));
   return {
     rows: listReportRows(reports),
     remarks: reports.flatMap(({ remarks }) => remarks),

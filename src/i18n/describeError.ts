@@ -1,8 +1,8 @@
-import type { TFunction } from 'i18next';
 import type { AppError } from '../types/result';
+import type { Translator } from './translator';
 
 /** Returns the user's message for `error`, preceded by its location in an imported file. */
-export function describeError(t: TFunction, { code, params, record, field }: AppError): string {
+export function describeError(t: Translator, { code, params, record, field }: AppError): string {
   const cause = t(`errors.${code}`, { replace: params });
   if (!record) {
     return cause;

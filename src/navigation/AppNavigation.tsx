@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTheme } from 'react-native-paper';
 import { FeedbackProvider } from '../components/app/FeedbackProvider';
 import { useAppSelector } from '../hooks/useAppStore';
-import { selectProfile } from '../store/selectors';
+import { selectHasProfile } from '../store/selectors';
 import { type AppTheme, toNavigationTheme } from '../theme/themes';
 import { IncomingFileHandler } from './IncomingFileHandler';
 import { NotificationHandler } from './NotificationHandler';
@@ -12,7 +12,7 @@ import { RootNavigator } from './RootNavigator';
 export function AppNavigation() {
   const theme = useTheme<AppTheme>();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
-  const hasProfile = useAppSelector(state => selectProfile(state) !== null);
+  const hasProfile = useAppSelector(selectHasProfile);
   const [isReady, setIsReady] = useState(false);
 
   return (

@@ -1,4 +1,4 @@
-import { BYTES_PER_MEGABYTE, LIMITS } from '../constants/limits';
+import { MAX_STORED_VALUE_BYTES } from '../constants/limits';
 import { findOrder } from '../domain/orders/orderAggregate';
 import type { AppData, DataChange } from '../types/appData';
 import type { OrderRecords } from '../types/order';
@@ -15,8 +15,6 @@ import {
   REMINDERS_KEY,
   TIMER_KEY,
 } from './recordKeys';
-
-const MAX_VALUE_BYTES = LIMITS.maxStoredValueMegabytes * BYTES_PER_MEGABYTE;
 
 /** Half of what one call can hold, which leaves room for the metadata and moved damaged records. */
 export const MAX_RECORDS_PER_WRITE = 440;
@@ -89,7 +87,7 @@ export function findLimitError(records: readonly EncodedRecord[]): AppError | nu
   if (records.length > MAX_RECORDS_PER_WRITE) {
     return { code: 'tooManyStoredValues' };
   }
-  const hasLargeValue = records.some(([, text]) => exceedsByteCount(text, MAX_VALUE_BYTES));
+  const hasLargeValue = records.some(([, text]) => exceedsByteCount(text, MAX_STORED_VALUE_BYTES));
   return hasLargeValue ? { code: 'storedValueTooLarge' } : null;
 }
 

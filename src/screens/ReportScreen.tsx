@@ -25,6 +25,7 @@ import { selectHoursBook } from '../store/hours/hoursSelectors';
 import { sendReport } from '../store/hours/sendReport';
 import { selectOrderById } from '../store/selectors';
 import type { RootScreenProps } from '../types/navigation';
+import { joinDetails } from '../utils/text';
 
 export function ReportScreen({ route }: RootScreenProps<'Report'>) {
   const { filter } = route.params;
@@ -55,7 +56,7 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>) {
       title={t('report.title')}
       footer={
         <Button
-          label={t('report.send')}
+          label={t('sendTimes.sendMail')}
           icon="send"
           onPress={handleSubmit(({ recipient }) =>
             runAction(dispatch(sendReport(report, { recipient, includesNotes, includesPdf }))),
@@ -64,9 +65,7 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>) {
       }
     >
       <SummaryCard
-        caption={[selection.range && formatDateRange(selection.range), entryCountText]
-          .filter(Boolean)
-          .join(' · ')}
+        caption={joinDetails([selection.range && formatDateRange(selection.range), entryCountText])}
         value={formatMinutes(book.minutes)}
         unit={`${t('common.hourUnit')} (${decimalHours})`}
         detail={describeFilters(selection, t)}
@@ -97,7 +96,7 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>) {
           name: buildReportFileName(kind, selection, t),
         }))}
       />
-      <SectionHeader title={t('report.preview')} />
+      <SectionHeader title={t('sendTimes.preview')} />
       <Card>
         <Text>{report.body}</Text>
       </Card>

@@ -7,6 +7,8 @@ export const selectStartupStatus = (state: RootState) => state.startup.status;
 
 export const selectProfile = (state: RootState) => state.data.profile;
 
+export const selectHasProfile = (state: RootState) => selectProfile(state) !== null;
+
 /** For thunks that run only after Welcome. */
 export const selectRequiredProfile = (state: RootState) => requireProfile(state.data);
 

@@ -1,3 +1,5 @@
+export const BYTE_ORDER_MARK = '\uFEFF';
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
@@ -38,6 +40,11 @@ export function removeDiacritics(text: string): string {
 /** Returns the form in which a search ignores case and accents. */
 export function normalizeSearchText(text: string): string {
   return removeDiacritics(text.toLowerCase());
+}
+
+/** Returns `Alex · Today · 08:00–12:00`, without the empty `details`. */
+export function joinDetails(details: readonly (string | false | 0 | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
 }
 
 export function countUtf8Bytes(text: string): number {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { describeError } from '../../i18n/describeError';
 import { exportAllData } from '../../store/dataExport/exportAllData';
-import { selectProfile } from '../../store/selectors';
+import { selectHasProfile } from '../../store/selectors';
 import { ErrorState } from '../common/ErrorState';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -13,7 +13,7 @@ import { StartupPage } from './StartupPage';
 export function UnexpectedErrorPage({ onRetry }: { onRetry(): void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const hasProfile = useAppSelector(state => selectProfile(state) !== null);
+  const hasProfile = useAppSelector(selectHasProfile);
   const [notice, setNotice] = useState<{ tone: 'success' | 'error'; message: string } | null>(null);
 
   async function handleExportPress() {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useRunAction } from '../../hooks/useRunAction';
 import { acknowledgeDamage } from '../../store/profile/profileThunks';
-import { selectProfile, selectUnacknowledgedDamageCount } from '../../store/selectors';
+import { selectHasProfile, selectUnacknowledgedDamageCount } from '../../store/selectors';
 import { Banner } from '../ui/Banner';
 
 /** Renders nothing while all stored records are readable, or the user has dismissed it. */
@@ -11,7 +11,7 @@ export function DamagedRecordsBanner() {
   const dispatch = useAppDispatch();
   const runAction = useRunAction();
   const count = useAppSelector(selectUnacknowledgedDamageCount);
-  const hasProfile = useAppSelector(state => selectProfile(state) !== null);
+  const hasProfile = useAppSelector(selectHasProfile);
   if (count === 0) {
     return null;
   }

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { HoursBook } from '../../domain/hours/hoursBook';
 import { sumEntries } from '../../domain/hours/subtotals';
+import { formatOrderHeading } from '../../domain/orders/orderHeading';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { OrderAggregate } from '../../types/order';
+import { joinDetails } from '../../utils/text';
 import { Banner } from '../ui/Banner';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -28,8 +30,8 @@ export function SelectedOrderCard({ aggregate, book, onShowWholeOrder }: Selecte
     <>
       <RowGroup hasTotalRow={hasEntries}>
         <ListRow
-          title={`${order.number} ${order.title}`}
-          subtitle={[order.customerName, order.siteAddress].filter(Boolean).join(' · ')}
+          title={formatOrderHeading(order)}
+          subtitle={joinDetails([order.customerName, order.siteAddress])}
           onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
         />
         {minutes !== uninvoicedMinutes && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Subtotal } from '../../domain/hours/subtotals';
 import { formatMinutes } from '../../domain/time/durationText';
+import { joinDetails } from '../../utils/text';
 import { ListRow } from '../ui/ListRow';
 
 interface SubtotalRowProps {
@@ -26,7 +27,7 @@ export function SubtotalRow({ title, detail, subtotal, onPress }: SubtotalRowPro
   return (
     <ListRow
       title={title}
-      subtitle={subtitle.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(subtitle)}
       value={formatMinutes(minutes)}
       valueCaption={isFullyInvoiced ? t('hours.invoiced') : undefined}
       valueCaptionColor="info"

@@ -10,6 +10,7 @@ import { useLocale } from '../../hooks/useLocale';
 import type { Translator } from '../../i18n/translator';
 import type { WorkOrder } from '../../types/order';
 import type { TimeEntry } from '../../types/timeEntry';
+import { joinDetails } from '../../utils/text';
 import { EntryAnnotation } from '../entries/EntryAnnotation';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -75,7 +76,7 @@ export function ImportedEntryRow({
   return (
     <ListRow
       title={getOperationName(order, entry.operationId)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       value={correction ? undefined : formatMinutes(entry.durationMin)}
     >
       {correction && <CorrectionLines {...correction} />}

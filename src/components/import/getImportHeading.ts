@@ -2,6 +2,7 @@ import type { OrderImport } from '../../domain/transfer/importOrder';
 import type { TimesImport } from '../../domain/transfer/importTimes';
 import type { Formatters } from '../../i18n/formatters';
 import type { Translator } from '../../i18n/translator';
+import { joinDetails } from '../../utils/text';
 import type { SheetHeadingProps } from '../ui/sheets/SheetHeading';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -31,6 +32,6 @@ export function getImportHeading(
   return {
     overline: getOverline(accepted, t),
     title,
-    message: details.filter(Boolean).join(' · '),
+    message: joinDetails(details),
   };
 }

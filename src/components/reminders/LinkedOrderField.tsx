@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { formatOrderHeading } from '../../domain/orders/orderHeading';
 import type { ReminderFormValues } from '../../domain/reminders/reminderSchemas';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectOrders } from '../../store/selectors';
@@ -19,7 +20,7 @@ export function LinkedOrderField({ control }: { control: Control<ReminderFormVal
         .filter(({ order }) => order.status !== 'archived' || order.id === linkedOrderId)
         .map(({ order }) => ({
           value: order.id,
-          label: `${order.number} ${order.title}`,
+          label: formatOrderHeading(order),
           description: order.customerName,
         })),
     ],

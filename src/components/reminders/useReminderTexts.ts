@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatOrderHeading } from '../../domain/orders/orderHeading';
 import type { ReminderListItem } from '../../domain/reminders/reminderList';
 import { addDays } from '../../domain/time/calendar';
 import { getLocalDate, getLocalTime } from '../../domain/time/timestamps';
@@ -32,7 +33,7 @@ export function useReminderTexts({ reminder, state, occurrence }: ReminderListIt
   return {
     time: formatTime(getLocalTime(occurrence)),
     schedule: repeat === 'none' ? formatRelativeDate(date) : t(`reminders.repeats.${repeat}`),
-    order: order ? `${order.number} ${order.title}` : null,
+    order: order ? formatOrderHeading(order) : null,
     status: describeStatus(),
   };
 }

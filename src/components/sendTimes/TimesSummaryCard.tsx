@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { sumRowMinutes, type ReportRow } from '../../documents/reportRows';
+import { countUnsent } from '../../domain/orderList/orderListSummary';
 import { formatMinutes } from '../../domain/time/durationText';
 import type { Translator } from '../../i18n/translator';
 import type { OrderAggregate } from '../../types/order';
@@ -11,13 +12,12 @@ interface TimesSummaryCardProps {
 }
 
 function describeUnsent(orders: readonly OrderAggregate[], t: Translator): string {
-  const entryCount = orders.reduce((sum, { summary }) => sum + summary.unsentEntryCount, 0);
-  const changeCount = orders.reduce((sum, { summary }) => sum + summary.unsentChangeCount, 0);
+  const { entryCount, changeCount } = countUnsent(orders);
   if (entryCount > 0) {
-    return t('sendTimes.summary.unsentEntryCount', { count: entryCount });
+    return t('orders.unsentEntries', { count: entryCount });
   }
   return changeCount > 0
-    ? t('sendTimes.summary.unsentChangeCount', { count: changeCount })
+    ? t('orders.unsentChanges', { count: changeCount })
     : t('sendTimes.summary.nothingUnsent');
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatMinutes } from '../../domain/time/durationText';
 import { spacing } from '../../theme/metrics';
 import type { OrderAggregate } from '../../types/order';
+import { joinDetails } from '../../utils/text';
 import { Card } from '../ui/Card';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
@@ -34,7 +35,7 @@ export function HandOutCard({ aggregate, codeText, onCodeShown }: HandOutCardPro
           {title}
         </Text>
         <Text variant="caption" isCentered>
-          {figures.filter(Boolean).join(' · ')}
+          {joinDetails(figures)}
         </Text>
       </View>
       <CodeArea

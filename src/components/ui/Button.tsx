@@ -1,4 +1,4 @@
-import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import type { ColorRole } from '../../theme/colors';
 import { radius, sizes, spacing } from '../../theme/metrics';
@@ -28,7 +28,6 @@ export interface ButtonProps {
   isBusy?: boolean;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Button({
@@ -40,7 +39,6 @@ export function Button({
   isDisabled,
   isBusy,
   accessibilityLabel = label,
-  style,
 }: ButtonProps) {
   const colors = useColors();
   const { run, isPending } = useAsyncHandler(onPress);
@@ -53,7 +51,7 @@ export function Button({
       aria-busy={isWorking}
       disabled={isDisabled}
       onPress={() => !isBusy && run()}
-      style={[styles.target, style]}
+      style={styles.target}
     >
       <View
         style={[

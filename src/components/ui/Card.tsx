@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 /** `true` inside a card or sheet, where a field needs the darker fill to stand out. */
 export const IsOnSurfaceContext = createContext(false);
 
-export type CardPressProps =
+type CardPressProps =
   { onPress?: undefined; label?: undefined } | { onPress(): void; label: string };
 
 type CardProps = CardPressProps & {

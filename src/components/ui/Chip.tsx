@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,7 +13,6 @@ interface ChipProps {
   kind?: 'plain' | 'dropdown' | 'removable';
   isSelected?: boolean;
   count?: number;
-  icon?: IconName;
   accessibilityLabel?: string;
 }
 
@@ -25,7 +24,6 @@ export function Chip({
   kind = 'plain',
   isSelected,
   count,
-  icon,
   accessibilityLabel,
 }: ChipProps) {
   const { t } = useTranslation();
@@ -48,7 +46,6 @@ export function Chip({
           { backgroundColor: isSelected ? colors.primary : colors.surfaceVariant },
         ]}
       >
-        {icon && <Icon name={icon} size={18} color={textColor} />}
         <Text variant="captionStrong" color={textColor} numberOfLines={1} style={styles.label}>
           {label}
         </Text>

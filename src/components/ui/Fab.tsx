@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { radius, shadows, sizes, spacing } from '../../theme/metrics';
-import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
@@ -9,15 +8,14 @@ export const FAB_CLEARANCE = sizes.fab + 2 * spacing.lg;
 
 interface FabProps {
   label: string;
-  icon?: IconName;
   onPress(): void;
 }
 
 /** Goes in the `fab` slot of `Screen`. */
-export function Fab({ label, icon = 'plus', onPress }: FabProps) {
+export function Fab({ label, onPress }: FabProps) {
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.button}>
-      <IconTile icon={icon} tone="primary" size={sizes.fab} isRound />
+      <IconTile icon="plus" tone="primary" size={sizes.fab} isRound />
     </Touchable>
   );
 }

@@ -28,7 +28,6 @@ export interface ListRowProps extends Pick<
   hasChevron?: boolean;
   /** Replaces the row's texts for screen readers. */
   label?: string;
-  isDisabled?: boolean;
   onPress?(): void;
 }
 
@@ -46,7 +45,6 @@ export function ListRow({
   onPress,
   hasChevron = Boolean(onPress) && !value && !trailing,
   label = [title, subtitle, value, valueCaption].filter(Boolean).join(', '),
-  isDisabled,
   ...accessibilityProps
 }: ListRowProps) {
   const content = (
@@ -75,13 +73,7 @@ export function ListRow({
   );
 
   return onPress ? (
-    <Touchable
-      label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={styles.row}
-      {...accessibilityProps}
-    >
+    <Touchable label={label} onPress={() => onPress()} style={styles.row} {...accessibilityProps}>
       {content}
     </Touchable>
   ) : (

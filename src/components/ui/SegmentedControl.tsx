@@ -10,7 +10,6 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
-  isDisabled?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -18,7 +17,6 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
-  isDisabled,
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
   const selectedStyle = { backgroundColor: colors.selectedSegment, boxShadow: shadows.raised };
@@ -37,7 +35,6 @@ export function SegmentedControl<Value>({
             role="radio"
             label={option.label}
             aria-checked={isSelected}
-            disabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >

@@ -17,7 +17,7 @@ interface SlideToConfirmProps {
   onConfirm(): unknown;
 }
 
-function ThumbIcon() {
+function SlideArrow() {
   return <Icon name="chevron-double-right" size={26} color="onPrimary" />;
 }
 
@@ -41,7 +41,7 @@ export function SlideToConfirm({ label, onConfirm }: SlideToConfirmProps) {
           height={THUMB_SIZE}
           screenReaderEnabled={false}
           onSwipeSuccess={() => run()}
-          thumbIconComponent={ThumbIcon}
+          thumbIconComponent={SlideArrow}
           thumbIconBackgroundColor={colors.primary}
           thumbIconBorderColor={colors.primary}
           railBackgroundColor={colors.successContainer}

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
-import { Card, type CardPressProps } from './Card';
+import { Card } from './Card';
 import { Figure } from './Figure';
-import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface SummaryCardProps {
@@ -16,33 +15,19 @@ interface SummaryCardProps {
   aside?: ReactNode;
   /** Shown beneath the figure. */
   children?: ReactNode;
-  onPress?(): void;
 }
 
-export function SummaryCard({
-  caption,
-  value,
-  unit,
-  detail,
-  aside,
-  children,
-  onPress,
-}: SummaryCardProps) {
-  const label = [caption, `${value} ${unit ?? ''}`.trim(), detail].filter(Boolean).join(', ');
-  const pressProps: CardPressProps = onPress ? { onPress, label } : {};
-
+export function SummaryCard({ caption, value, unit, detail, aside, children }: SummaryCardProps) {
   return (
-    <Card hasCornerCircle {...pressProps}>
-      <View style={styles.row}>
-        <View style={styles.figures}>
-          <View style={styles.mainFigure}>
-            <Text variant="caption">{caption}</Text>
-            <Figure value={value} unit={unit} />
-          </View>
-          {aside}
+    <Card hasCornerCircle>
+      <View style={styles.figures}>
+        <View style={styles.mainFigure}>
+          <Text variant="caption">{caption}</Text>
+          <Figure value={value} unit={unit} />
         </View>
-        {onPress && <Icon name="chevron-right" />}
+        {aside}
       </View>
+
       {detail ? <Text variant="caption">{detail}</Text> : null}
       {children}
     </Card>
@@ -50,9 +35,7 @@ export function SummaryCard({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
   figures: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -14,7 +14,6 @@ interface SwitchProps {
   label: string;
   value: boolean;
   onChange(value: boolean): void;
-  isDisabled?: boolean;
 }
 
 function SwitchTrack({ value }: { value: boolean }) {
@@ -29,13 +28,12 @@ function SwitchTrack({ value }: { value: boolean }) {
   );
 }
 
-export function Switch({ label, value, onChange, isDisabled }: SwitchProps) {
+export function Switch({ label, value, onChange }: SwitchProps) {
   return (
     <Touchable
       role="switch"
       label={label}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onChange(!value)}
       style={styles.target}
     >

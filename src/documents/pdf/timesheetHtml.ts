@@ -2,6 +2,7 @@ import { sumDurationMinutes } from '../../domain/entries/entryState';
 import type { OrderEntries } from '../../domain/hours/filterEntries';
 import { sumByEmployee } from '../../domain/hours/subtotals';
 import type { Letterhead } from '../../domain/orders/letterhead';
+import { formatOrderHeading } from '../../domain/orders/orderHeading';
 import { groupBy } from '../../utils/collections';
 import { formatReportTotal } from '../decimalHours';
 import { sumRowMinutes, type ReportRow } from '../reportRows';
@@ -26,7 +27,7 @@ function renderOrder(
 ): Html {
   const { t, formatters } = context;
   return html`<h3>
-      ${order.number} ${order.title} <span class="secondary">· ${order.customerName}</span>
+      ${formatOrderHeading(order)} <span class="secondary">· ${order.customerName}</span>
     </h3>
     ${renderEntryTable({ order, entries }, timesheet, context)}
     <p class="subtotal number">

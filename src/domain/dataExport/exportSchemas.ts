@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { BYTES_PER_MEGABYTE, LIMITS } from '../../constants/limits';
+import { MAX_STORED_VALUE_BYTES } from '../../constants/limits';
 import { exceedsByteCount } from '../../utils/text';
 import { settingsSchema } from '../profile/profileSchemas';
 import { reminderSchema } from '../reminders/reminderSchemas';
@@ -8,7 +8,6 @@ import { EXPORT_FORMAT, EXPORT_VERSION } from './exportFormat';
 import { storedUtcTimestampSchema } from './storedTimestampSchemas';
 
 const MAX_DAMAGED_KEY_LENGTH = 500;
-const MAX_DAMAGED_TEXT_BYTES = LIMITS.maxStoredValueMegabytes * BYTES_PER_MEGABYTE;
 
 export const profileSchema = v.object({
   id: idSchema,
@@ -22,7 +21,7 @@ const damagedRecordSchema = v.object({
   key: v.pipe(v.string(), v.maxLength(MAX_DAMAGED_KEY_LENGTH)),
   text: v.pipe(
     v.string(),
-    createCheck(text => !exceedsByteCount(text, MAX_DAMAGED_TEXT_BYTES), 'storedValueTooLarge'),
+    createCheck(text => !exceedsByteCount(text, MAX_STORED_VALUE_BYTES), 'storedValueTooLarge'),
   ),
 });
 

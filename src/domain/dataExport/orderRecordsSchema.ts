@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { LIMITS } from '../../constants/limits';
 import { ORDER_STATUSES } from '../../constants/orderStatuses';
-import { breakSchema, entryNoteSchema } from '../entries/entrySchemas';
+import { breakSchema, entryNoteSchema, revisionSchema } from '../entries/entrySchemas';
 import { materialSchema } from '../entries/materials';
 import {
   operationInputSchema,
@@ -9,7 +9,7 @@ import {
   orderNumberSchema,
 } from '../orders/orderSchemas';
 import { personNameSchema, roundingSchema, settingsSchema } from '../profile/profileSchemas';
-import { revisionSchema, signatureContentSchema } from '../signatures/signatureSchema';
+import { signatureContentSchema } from '../signatures/signatureSchema';
 import { createIntegerSchema, idSchema } from '../validation/schemas';
 import { storedLocalTimestampSchema, storedUtcTimestampSchema } from './storedTimestampSchemas';
 

@@ -7,6 +7,7 @@ import {
   createMultilineSchema,
   dateSchema,
   parseDigits,
+  timeOfDaySchema,
 } from '../validation/schemas';
 import { materialListSchema } from './materials';
 
@@ -19,7 +20,7 @@ export const manualMinutesSchema = v.pipe(
 
 export const entryNoteSchema = createMultilineSchema(LIMITS.maxEntryNoteLength, 'noteTooLong');
 
-const timeOfDaySchema = v.pipe(v.string('timeInvalid'), v.isoTime('timeInvalid'));
+export const revisionSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 /** The editor's time fields. Only those of the selected mode are validated. */
 export const entryTimesFormSchema = v.variant('mode', [

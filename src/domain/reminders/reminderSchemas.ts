@@ -6,6 +6,7 @@ import {
   dateSchema,
   idSchema,
   localTimestampSchema,
+  timeOfDaySchema,
 } from '../validation/schemas';
 
 export const REMINDER_REPEATS = ['none', 'daily', 'weekdays'] as const;
@@ -33,7 +34,7 @@ export const reminderSchema = v.object({
 export const reminderFormSchema = v.object({
   ...contentEntries,
   date: dateSchema,
-  time: v.pipe(v.string('timeInvalid'), v.isoTime('timeInvalid')),
+  time: timeOfDaySchema,
 });
 
 export type ReminderFormValues = v.InferInput<typeof reminderFormSchema>;

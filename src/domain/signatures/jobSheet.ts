@@ -49,7 +49,7 @@ export function createJobSheetPart(
 }
 
 /** Of signatures that overlap, the one that covers the most entries gets the part. */
-function selectDisjointEntrySets(coverages: readonly SignatureCoverage[]): Set<TimeEntry>[] {
+function listDisjointEntrySets(coverages: readonly SignatureCoverage[]): Set<TimeEntry>[] {
   const entrySets: Set<TimeEntry>[] = [];
   coverages
     .map(({ coveredEntries }) => coveredEntries)
@@ -91,7 +91,7 @@ function createSignedPart(
 
 export function createJobSheet({ order, entries, signatures }: OrderRecords): JobSheet {
   const coverages = signatures.map(signature => getSignatureCoverage(signature, entries));
-  const entrySets = selectDisjointEntrySets(coverages);
+  const entrySets = listDisjointEntrySets(coverages);
   const signedParts = entrySets.map(entrySet => {
     const matches = coverages.filter(coverage => coversExactly(coverage, entrySet));
     return createSignedPart(

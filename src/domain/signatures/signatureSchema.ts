@@ -1,12 +1,11 @@
 import * as v from 'valibot';
 import { LIMITS } from '../../constants/limits';
+import { revisionSchema } from '../entries/entrySchemas';
 import { operationInputSchema } from '../orders/orderSchemas';
 import { createRequiredLineSchema, idSchema, localTimestampSchema } from '../validation/schemas';
 
 /** The coordinate space of every signature path. */
 export const SIGNATURE_VIEW_BOX = { width: 600, height: 300 } as const;
-
-export const revisionSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 export const signatureContentSchema = v.object({
   id: idSchema,

@@ -25,17 +25,18 @@ export interface Correction {
   adjustment: TimeEntry | null;
 }
 
-/** `ledger` holds the invoiced entry and its earlier adjustments. Returns `null` for no difference. */
+/** `countedEntries` holds the invoiced entry and its earlier adjustments. Returns `null` for no difference. */
 function createAdjustment(
   context: PlanContext,
   entry: TimeEntry,
-  ledger: readonly TimeEntry[],
+  countedEntries: readonly TimeEntry[],
   content: EntryContent | null,
 ): TimeEntry | null {
-  const minutes = (content ? calculateDurationMinutes(content) : 0) - sumDurationMinutes(ledger);
+  const minutes =
+    (content ? calculateDurationMinutes(content) : 0) - sumDurationMinutes(countedEntries);
   const materials = subtractMaterials(
     content?.materials ?? [],
-    ledger.flatMap(item => item.materials),
+    countedEntries.flatMap(item => item.materials),
   );
   if (minutes === 0 && materials.length === 0) {
     return null;
@@ -62,17 +63,17 @@ export function correctEntry(
   earlierAdjustments: readonly TimeEntry[],
   { content, revision }: EntryRevision,
 ): Correction {
-  const ledger = [entry, ...earlierAdjustments];
+  const countedEntries = [entry, ...earlierAdjustments];
   const difference = {
     previousEntry: entry,
-    previousMinutes: sumDurationMinutes(ledger),
+    previousMinutes: sumDurationMinutes(countedEntries),
     nextMinutes: content && calculateDurationMinutes(content),
   };
   if (!isReadOnlyEntry(entry)) {
     const nextEntry = content && { ...replaceEntryContent(entry, content), revision };
     return { ...difference, nextEntry, adjustment: null };
   }
-  const adjustment = createAdjustment(context, entry, ledger, content);
+  const adjustment = createAdjustment(context, entry, countedEntries, content);
   const hasAdjustments = entry.hasAdjustments || adjustment !== null;
   return { ...difference, nextEntry: { ...entry, revision, hasAdjustments }, adjustment };
 }

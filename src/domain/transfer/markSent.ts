@@ -28,7 +28,7 @@ function markPayloadSent(
   const sentEntries = indexById(payload.entries);
   const sentSignatures = indexById(payload.signatures ?? []);
   const sentDeletionIds = new Set(payload.deletedEntryIds);
-  const markIf = <Change extends { sentAt: UtcTimestamp | null }>(
+  const markChangeSent = <Change extends { sentAt: UtcTimestamp | null }>(
     change: Change,
     isInPayload: boolean,
   ) => (isInPayload && change.sentAt === null ? { ...change, sentAt } : change);
@@ -36,14 +36,17 @@ function markPayloadSent(
     {
       order,
       entries: entries.map(entry => markEntrySent(entry, sentEntries.get(entry.id), sentAt)),
-      signatures: signatures.map(signature => markIf(signature, sentSignatures.has(signature.id))),
+      signatures: signatures.map(signature =>
+        markChangeSent(signature, sentSignatures.has(signature.id)),
+      ),
     },
     {
       entryDeletions: order.entryDeletions.map(deletion =>
-        markIf(deletion, sentDeletionIds.has(deletion.entryId)),
+        markChangeSent(deletion, sentDeletionIds.has(deletion.entryId)),
       ),
       completion:
-        order.completion && markIf(order.completion, order.completion.doneAt === payload.doneAt),
+        order.completion &&
+        markChangeSent(order.completion, order.completion.doneAt === payload.doneAt),
     },
   );
 }

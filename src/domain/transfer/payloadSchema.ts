@@ -1,6 +1,11 @@
 import * as v from 'valibot';
 import { LIMITS } from '../../constants/limits';
-import { breakSchema, entryNoteSchema, manualMinutesSchema } from '../entries/entrySchemas';
+import {
+  breakSchema,
+  entryNoteSchema,
+  manualMinutesSchema,
+  revisionSchema,
+} from '../entries/entrySchemas';
 import { materialListSchema } from '../entries/materials';
 import {
   operationInputSchema,
@@ -8,7 +13,7 @@ import {
   orderNumberSchema,
 } from '../orders/orderSchemas';
 import { personNameSchema, roundingSchema, settingsSchema } from '../profile/profileSchemas';
-import { revisionSchema, signatureContentSchema } from '../signatures/signatureSchema';
+import { signatureContentSchema } from '../signatures/signatureSchema';
 import { idSchema, isoTimestampSchema, utcTimestampSchema } from '../validation/schemas';
 
 /** Reads `null` like an absent field. */

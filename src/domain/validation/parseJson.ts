@@ -1,4 +1,4 @@
-const BYTE_ORDER_MARK = '\uFEFF';
+import { BYTE_ORDER_MARK } from '../../utils/text';
 
 /** Returns `undefined`, which JSON cannot represent, when `text` is not JSON. */
 export function parseJson(text: string): unknown {

@@ -53,6 +53,8 @@ export const idSchema = v.pipe(v.string('idInvalid'), v.uuid('idInvalid'), v.toL
 
 export const dateSchema = v.pipe(v.string('dateInvalid'), createCheck(isValidDate, 'dateInvalid'));
 
+export const timeOfDaySchema = v.pipe(v.string('timeInvalid'), v.isoTime('timeInvalid'));
+
 export const isoTimestampSchema = v.pipe(
   v.string('dateInvalid'),
   createCheck(isIsoTimestamp, 'dateInvalid'),

@@ -13,7 +13,6 @@ export const handOut: typeof english = {
   mailOrder: 'Auftrag mailen',
   sentQuestion: {
     title: 'Haben Sie es gesendet?',
-    yes: 'Ja',
     no: 'Noch nicht',
   },
   sentMessage: 'Craftslip sieht nicht in Ihre Mail-App. Mit Ja gilt der Auftrag als ausgegeben.',

@@ -8,9 +8,7 @@ export const report: typeof english = {
   attachPdf: 'Stundenzettel als PDF',
   attachPdfDetail: 'Zum Drucken oder Ablegen',
   pdfUnavailable: 'Zu viele Einträge für ein PDF',
-  preview: 'Vorschau',
   attachments: 'Anhänge',
-  send: 'E-Mail senden',
   fileNames: { hours: 'Stunden', materials: 'Material', timesheet: 'Stundenzettel' },
   mail: {
     heading: 'Stundenbericht {{dates}}',

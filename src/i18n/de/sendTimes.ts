@@ -3,10 +3,6 @@ import type { sendTimes as english } from '../en/sendTimes';
 export const sendTimes: typeof english = {
   title: 'Zeiten senden',
   summary: {
-    unsentEntryCount_one: '{{count}} Eintrag nicht gesendet',
-    unsentEntryCount_other: '{{count}} Einträge nicht gesendet',
-    unsentChangeCount_one: '{{count}} Änderung nicht gesendet',
-    unsentChangeCount_other: '{{count}} Änderungen nicht gesendet',
     nothingUnsent: 'nichts offen',
     includesSent_one: 'Enthält {{count}} schon gesendeten Eintrag',
     includesSent_other: 'Enthält {{count}} schon gesendete Einträge',

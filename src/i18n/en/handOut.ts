@@ -10,7 +10,6 @@ export const handOut = {
   mailOrder: 'E-mail order',
   sentQuestion: {
     title: 'Did you send it?',
-    yes: 'Yes',
     no: 'Not yet',
   },
   sentMessage: 'Craftslip cannot see into your mail app. With Yes, the order counts as handed out.',

@@ -6,9 +6,7 @@ export const report = {
   attachPdf: 'Attach PDF timesheet',
   attachPdfDetail: 'For printing or filing',
   pdfUnavailable: 'Too many entries for a PDF',
-  preview: 'Preview',
   attachments: 'Attachments',
-  send: 'Send e-mail',
   fileNames: { hours: 'hours', materials: 'materials', timesheet: 'timesheet' },
   mail: {
     heading: 'Hours report {{dates}}',

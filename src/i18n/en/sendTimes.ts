@@ -1,10 +1,6 @@
 export const sendTimes = {
   title: 'Send times',
   summary: {
-    unsentEntryCount_one: '{{count}} entry not sent yet',
-    unsentEntryCount_other: '{{count}} entries not sent yet',
-    unsentChangeCount_one: '{{count}} change not sent yet',
-    unsentChangeCount_other: '{{count}} changes not sent yet',
     nothingUnsent: 'nothing unsent',
     includesSent_one: 'Includes {{count}} entry that was sent before',
     includesSent_other: 'Includes {{count}} entries that were sent before',

@@ -1,7 +1,6 @@
 import { getTimeZone } from 'react-native-localize';
+import { MS_PER_MINUTE } from '../../domain/time/calendar';
 import type { Clock } from '../Clock';
-
-const MS_PER_MINUTE = 60_000;
 
 function calculateUtcOffsetMinutes(epochMs: number, timeZone: string): number {
   const wallClockText = new Date(epochMs).toLocaleString('en-US', {

@@ -1,4 +1,5 @@
 import { getOperationName } from '../../domain/orders/operations';
+import { formatOrderHeading } from '../../domain/orders/orderHeading';
 import { MS_PER_HOUR, MS_PER_SECOND } from '../../domain/time/calendar';
 import { formatSeconds } from '../../domain/time/durationText';
 import { calculateElapsedSeconds, LONG_TIMER_HOURS } from '../../domain/timer/timerState';
@@ -13,7 +14,7 @@ export function buildTimerNotification(
   order: WorkOrder,
 ): TimerNotification {
   const operation = getOperationName(order, timer.operationId);
-  const orderText = `${order.number} ${order.title}`;
+  const orderText = formatOrderHeading(order);
   const common = { entryId: timer.entryId, orderId: timer.orderId, body: orderText };
   const stopAction = { action: 'stop', label: t('notifications.stop') } as const;
 

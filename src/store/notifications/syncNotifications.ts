@@ -24,7 +24,7 @@ function syncTimer(services: Services, data: AppData, access: NotificationAccess
     : services.timerNotifier.clear();
 }
 
-async function applyData(services: Services, data: AppData): Promise<NotificationStatus> {
+async function syncDevice(services: Services, data: AppData): Promise<NotificationStatus> {
   const { logger, notificationPermission, notificationScheduler } = services;
   const enabledReminders = data.reminders.filter(reminder => reminder.enabled);
   if (enabledReminders.length === 0 && data.timer === null) {
@@ -52,7 +52,7 @@ export function syncNotifications(): AppThunk<Promise<void>> {
       if (state.startup.status !== 'ready') {
         return;
       }
-      const status = await applyData(services, state.data).catch((error): NotificationStatus => {
+      const status = await syncDevice(services, state.data).catch((error): NotificationStatus => {
         services.logger.logError('Synchronising the notifications failed', error);
         return {
           access: selectNotificationStatus(state).access,

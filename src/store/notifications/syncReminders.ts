@@ -5,7 +5,7 @@ import type { Reminder } from '../../types/reminder';
 import type { NotificationStatus } from './notificationsSlice';
 
 /** Keeps an enabled reminder whose time has passed, because it may be displayed or about to be. */
-async function cancelOthers(
+async function cancelOtherNotifications(
   { notificationScheduler }: Services,
   keptReminders: readonly Reminder[],
 ): Promise<void> {
@@ -41,7 +41,7 @@ export async function syncReminders(
     clock,
   );
   const withinLimit = enabledReminders.filter(reminder => !overLimit.includes(reminder));
-  await cancelOthers(services, withinLimit);
+  await cancelOtherNotifications(services, withinLimit);
 
   const isAllowed = access.permission === 'granted' && !access.isReminderChannelBlocked;
   const problems: NotificationStatus['problems'] = {};

@@ -6,6 +6,7 @@ import { getLocalDate } from '../../../domain/time/timestamps';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { WorkOrder } from '../../../types/order';
 import type { TimeEntry } from '../../../types/timeEntry';
+import { joinDetails } from '../../../utils/text';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 
@@ -23,7 +24,7 @@ export function JobSheetEntryRow({ order, entry }: { order: WorkOrder; entry: Ti
   return (
     <ListRow
       title={getOperationName(order, entry.operationId)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       value={formatMinutes(entry.durationMin)}
     >
       {entry.note !== '' && (

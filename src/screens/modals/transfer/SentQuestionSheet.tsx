@@ -16,7 +16,7 @@ export function SentQuestionSheet(props: SentQuestionSheetProps) {
       {...props}
       isVisible
       title={t('handOut.sentQuestion.title')}
-      confirmLabel={t('handOut.sentQuestion.yes')}
+      confirmLabel={t('common.yes')}
       cancelLabel={t('handOut.sentQuestion.no')}
     />
   );
