@@ -1,4 +1,4 @@
-import { readSample } from '../../../test/factories/samples';
+import { editSample, readSample } from '../../../test/factories/samples';
 import { startOfficePhone } from '../../../test/factories/testPhone';
 import { importSources, previewImport } from '../../store/transfer/transferThunks';
 import { parseTransferPayload } from '../transferPayload';
@@ -28,4 +28,14 @@ test('changes nothing in a preview', async () => {
   const office = await startOfficePhone();
   office.dispatch(previewImport([ORDER, TIMES]));
   expect(office.getData().orders).toEqual([]);
+});
+
+test('refuses a file that uses an id of another order in the same import', async () => {
+  const office = await startOfficePhone();
+  const text = editSample('order', { order: { id: crypto.randomUUID() } });
+  const otherOrder = { fileName: 'other.whorder', payload: parseTransferPayload(text) };
+  expect(office.dispatch(previewImport([ORDER, otherOrder]))).toHaveProperty(
+    'value.items.1.result.error.code',
+    'idOfOtherOrder',
+  );
 });

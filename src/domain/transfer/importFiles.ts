@@ -9,7 +9,7 @@ import { findOverlappingEntryIds } from '../entries/overlap';
 import { planChange, type Plan, type PlanContext } from '../plan';
 import { importOrder, type OrderImport } from './importOrder';
 import { importTimes, type TimesImport } from './importTimes';
-import { findForeignIdError } from './payloadIds';
+import { findForeignIdError, listOrdersWithPayloadIds } from './payloadIds';
 
 /** A chosen file or, without a name, a scanned code. */
 export interface ImportSource {
@@ -32,18 +32,25 @@ export interface ImportReport {
 /** Returns the reason why storage cannot hold `change`, or `null`. */
 export type FindStorageError = (data: AppData, change: DataChange) => AppError | null;
 
-/** The check reads every stored id, and an import repeats it on the data of its preview. */
-const findCachedForeignIdError = weakMapMemoize(findForeignIdError);
+/** Reads every stored id, so it runs once for all sources, and for their preview and import. */
+const listOrdersWithSourceIds = weakMapMemoize(
+  (orders: readonly OrderAggregate[], sources: readonly ImportSource[]) =>
+    listOrdersWithPayloadIds(
+      orders,
+      sources.flatMap(({ payload }) => (payload.ok ? [payload.value] : [])),
+    ),
+);
 
 function importSource(
   context: PlanContext,
   { payload }: ImportSource,
+  ordersWithSourceIds: readonly OrderAggregate[],
   findStorageError: FindStorageError,
 ): ImportItem['result'] {
   if (!payload.ok) {
     return payload;
   }
-  const idError = findCachedForeignIdError(context.data.orders, payload.value);
+  const idError = findForeignIdError(ordersWithSourceIds, payload.value);
   if (idError) {
     return { ok: false, error: idError };
   }
@@ -76,11 +83,18 @@ export function planImport(
 ): Plan<ImportReport> {
   const savedOrders = new Map<string, OrderAggregate>();
   const items: ImportItem[] = [];
+  const storedOrders = listOrdersWithSourceIds(context.data.orders, sources);
   let { data } = context;
   const orderSources = sources.filter(isOrderSource);
   const otherSources = sources.filter(source => !isOrderSource(source));
   for (const source of [...orderSources, ...otherSources]) {
-    const result = importSource({ ...context, data }, source, findStorageError);
+    const ordersWithSourceIds = [...storedOrders, ...savedOrders.values()];
+    const result = importSource(
+      { ...context, data },
+      source,
+      ordersWithSourceIds,
+      findStorageError,
+    );
     items.push({ fileName: source.fileName, result });
     if (result.ok) {
       const { aggregate } = result.value;

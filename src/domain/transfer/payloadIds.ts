@@ -27,19 +27,32 @@ export function listPayloadIds(payload: TransferPayload): PayloadId[] {
   ];
 }
 
+function findRecordWithId(
+  { order, entries, signatures }: OrderAggregate,
+  idsToFind: ReadonlyMap<string, PayloadId>,
+) {
+  const isFound = ({ id }: { id: string }) => idsToFind.has(id);
+  return order.operations.find(isFound) ?? entries.find(isFound) ?? signatures.find(isFound);
+}
+
+/** Returns the orders that have a record with an id of one of `payloads`. */
+export function listOrdersWithPayloadIds(
+  orders: readonly OrderAggregate[],
+  payloads: readonly TransferPayload[],
+): OrderAggregate[] {
+  const payloadIds = indexById(payloads.flatMap(listPayloadIds));
+  return orders.filter(aggregate => findRecordWithId(aggregate, payloadIds));
+}
+
 /** Returns an error when the payload uses the id of a record that belongs to another order. */
 export function findForeignIdError(
   orders: readonly OrderAggregate[],
   payload: TransferPayload,
 ): AppError | null {
   const payloadIds = indexById(listPayloadIds(payload));
-  const isInPayload = ({ id }: { id: string }) => payloadIds.has(id);
-  for (const { order, entries, signatures } of orders) {
-    const conflict =
-      order.id !== payload.order.id &&
-      (order.operations.find(isInPayload) ??
-        entries.find(isInPayload) ??
-        signatures.find(isInPayload));
+  for (const aggregate of orders) {
+    const { order } = aggregate;
+    const conflict = order.id !== payload.order.id && findRecordWithId(aggregate, payloadIds);
     const payloadId = conflict && payloadIds.get(conflict.id);
     if (payloadId) {
       const { record, field } = payloadId;
