@@ -1,7 +1,7 @@
 import type { Clock } from '../../src/services/Clock';
 import type { ExternalFile } from '../../src/services/FilePicker';
 import type { CachedFile, FileStore } from '../../src/services/FileStore';
-import { countUtf8Bytes } from './countUtf8Bytes';
+import { countUtf8Bytes } from '../../src/utils/text';
 import { createFailureSwitch } from './createFailureSwitch';
 
 /** A file outside the app, such as a mail attachment. */

@@ -1,5 +1,5 @@
 import { MAX_KEYS_PER_CALL, type KeyValueStore } from '../../src/services/KeyValueStore';
-import { countUtf8Bytes } from './countUtf8Bytes';
+import { countUtf8Bytes } from '../../src/utils/text';
 import { createFailureSwitch } from './createFailureSwitch';
 
 const MAX_VALUE_BYTES = 1024 * 1024;

@@ -1,12 +1,12 @@
 import type { SyntheticEvent } from 'react';
 import type { Role } from '../../src/types/profile';
 import { LOCALE_SETTINGS } from '../fakes/createFakeDeviceLocale';
+import { PHONE_LABELS, type PreviewPhone, type Environment } from './environment';
 import type { PreviewSettings } from './previewSettings';
-import { PHONE_LABELS, type PreviewPhone, type World } from './world';
 
 interface PhoneFrameProps {
   role: Role;
-  world: World;
+  environment: Environment;
   settings: PreviewSettings;
   isSelected: boolean;
   onLoad(phone: PreviewPhone): void;
@@ -14,7 +14,14 @@ interface PhoneFrameProps {
 }
 
 /** An iframe gives each phone its own window size and its own copy of the app's modules. */
-export function PhoneFrame({ role, world, settings, isSelected, onLoad, onShow }: PhoneFrameProps) {
+export function PhoneFrame({
+  role,
+  environment,
+  settings,
+  isSelected,
+  onLoad,
+  onShow,
+}: PhoneFrameProps) {
   const label = PHONE_LABELS[role];
 
   function handleLoad({ currentTarget: { contentWindow } }: SyntheticEvent<HTMLIFrameElement>) {
@@ -24,8 +31,8 @@ export function PhoneFrame({ role, world, settings, isSelected, onLoad, onShow }
     const handle = contentWindow.createPhone({
       locale: LOCALE_SETTINGS[settings.language],
       services: {
-        clock: world.clock,
-        keyValueStore: world.storages[role],
+        clock: environment.clock,
+        keyValueStore: environment.storages[role],
         logger: { errors: [], logError: console.error },
       },
     });

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import type { Role } from '../../src/types/profile';
 import { LOCALE_SETTINGS } from '../fakes/createFakeDeviceLocale';
+import { PHONE_LABELS, PHONE_ROLES, type PreviewPhone, type Environment } from './environment';
 import { Choice } from './panel/controls';
+import { EnvironmentSections } from './panel/EnvironmentSections';
 import { PhoneSections } from './panel/PhoneSections';
-import { WorldSections } from './panel/WorldSections';
 import { PhoneFrame } from './PhoneFrame';
 import { writeSettings, type PreviewSettings } from './previewSettings';
-import { PHONE_LABELS, PHONE_ROLES, type PreviewPhone, type World } from './world';
 
 interface PreviewProps {
-  world: World;
+  environment: Environment;
   initialSettings: PreviewSettings;
 }
 
-export function Preview({ world, initialSettings }: PreviewProps) {
+export function Preview({ environment, initialSettings }: PreviewProps) {
   const [settings, setSettings] = useState(initialSettings);
   const [phones, setPhones] = useState<Partial<Record<Role, PreviewPhone>>>({});
   const [selectedRole, setSelectedRole] = useState<Role>('office');
@@ -35,7 +35,7 @@ export function Preview({ world, initialSettings }: PreviewProps) {
   }
 
   function advanceClock(minutes: number) {
-    world.clock.advanceMinutes(minutes);
+    environment.clock.advanceMinutes(minutes);
     Object.values(phones).forEach(({ handle }) => handle.returnToForeground());
   }
 
@@ -50,7 +50,7 @@ export function Preview({ world, initialSettings }: PreviewProps) {
         <PhoneFrame
           key={role}
           role={role}
-          world={world}
+          environment={environment}
           settings={settings}
           isSelected={role === selectedRole}
           onLoad={loadedPhone => setPhones(current => ({ ...current, [role]: loadedPhone }))}
@@ -71,8 +71,8 @@ export function Preview({ world, initialSettings }: PreviewProps) {
         {phone && otherPhone && (
           <PhoneSections key={selectedRole} phone={phone} otherPhone={otherPhone} />
         )}
-        <WorldSections
-          world={world}
+        <EnvironmentSections
+          environment={environment}
           settings={settings}
           onSettingsChange={handleSettingsChange}
           onClockAdvance={advanceClock}

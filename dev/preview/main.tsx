@@ -1,17 +1,17 @@
 import { createPageRoot } from '../createPageRoot';
+import { installDemoData, openEnvironment } from './environment';
 import { Preview } from './Preview';
 import { DEFAULT_SETTINGS, readSettings, writeSettings } from './previewSettings';
-import { installDemoData, openWorld } from './world';
 
 async function startPreview(): Promise<void> {
-  const world = await openWorld();
+  const environment = await openEnvironment();
   const storedSettings = readSettings();
   if (!storedSettings) {
-    await installDemoData(world);
+    await installDemoData(environment);
     writeSettings(DEFAULT_SETTINGS);
   }
   createPageRoot().render(
-    <Preview world={world} initialSettings={storedSettings ?? DEFAULT_SETTINGS} />,
+    <Preview environment={environment} initialSettings={storedSettings ?? DEFAULT_SETTINGS} />,
   );
 }
 

@@ -6,10 +6,6 @@ import { startApp } from '../../src/store/startup/startApp';
 import { createPhoneDriver, type TestPhone } from '../factories/testPhone';
 
 /** Resolves when all promises that are already under way have settled. */
-export function flushPromises(): Promise<void> {
-  return new Promise(resolve => setImmediate(resolve));
-}
-
 /** Does what the entry point does, with the real notification adapter. The data is not loaded yet. */
 export function launchApp(services: FakeServices): TestPhone {
   const { clock, logger } = services;

@@ -7,10 +7,9 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { keyValueStore } from '../../src/services/device/keyValueStore';
 import type { KeyValueStore } from '../../src/services/KeyValueStore';
 import { startPhone, type TestPhone } from '../factories/testPhone';
+import { flushPromises } from '../flushPromises';
 
 // Jest evaluates index.js once per test file, so each file launches the app once.
-
-const flushPromises = () => new Promise(resolve => setImmediate(resolve));
 
 async function copyValues(source: KeyValueStore, destination: KeyValueStore): Promise<void> {
   const values = await source.getMany(await source.getAllKeys());

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { downloadFile } from '../../browserFiles';
 import type { TextFile } from '../../fakes/createFakeFileStore';
-import type { PreviewPhone } from '../world';
+import type { PreviewPhone } from '../environment';
 
 /** The fake renderer stores a PDF as the HTML that the phone would print. */
 function PdfViewer({ file }: { file: TextFile }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { decodeVisibleQrCode } from '../decodeVisibleQrCode';
-import type { PreviewPhone } from '../world';
+import type { PreviewPhone } from '../environment';
 import { Section } from './controls';
 
 interface CameraSectionProps {

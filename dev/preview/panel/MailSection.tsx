@@ -1,4 +1,4 @@
-import type { PreviewPhone } from '../world';
+import type { PreviewPhone } from '../environment';
 import { Attachment } from './Attachment';
 import { Section } from './controls';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import type { NotificationAccess } from '../../../src/types/notification';
-import type { PreviewPhone } from '../world';
+import type { PreviewPhone } from '../environment';
 import { Section, Toggle } from './controls';
 
 export function NotificationSection({ phone }: { phone: PreviewPhone }) {

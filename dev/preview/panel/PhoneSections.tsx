@@ -1,5 +1,5 @@
 import { useRepeatedRender } from '../../useRepeatedRender';
-import type { PreviewPhone } from '../world';
+import type { PreviewPhone } from '../environment';
 import { CameraSection } from './CameraSection';
 import { Section, Toggle } from './controls';
 import { MailSection } from './MailSection';

@@ -1,7 +1,6 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
-  appName: 'Craftslip',
   add: 'Hinzufügen',
   all: 'Alle',
   back: 'Zurück',
@@ -10,10 +9,8 @@ export const common: typeof english = {
   delete: 'Löschen',
   discard: 'Verwerfen',
   done: 'Fertig',
-  edit: 'Bearbeiten',
   loading: 'Wird geladen',
   moreActions: 'Weitere Aktionen',
-  no: 'Nein',
   none: 'Keine',
   ok: 'OK',
   openSettings: 'Einstellungen öffnen',
@@ -46,7 +43,6 @@ export const common: typeof english = {
   hours: '{{duration}} h',
   minutes: '{{minutes}} Min.',
   plannedHours: '{{duration}} h geplant',
-  break: 'Pause',
   breakMinutes: 'Pause {{minutes}}',
   dueDate: 'Fällig {{date}}',
   entryCount_one: '{{count}} Eintrag',

@@ -11,9 +11,9 @@ import { importSources, markSent } from '../../../src/store/transfer/transferThu
 import type { TimeEntry } from '../../../src/types/timeEntry';
 import type { TestPhone } from '../../factories/testPhone';
 import { requireValue, unwrap } from '../../factories/unwrap';
-import { advanceClocks, type World } from './world';
+import { advanceClocks, type SimulatedPhones } from './simulatedPhones';
 
-interface EventContext extends World {
+interface EventContext extends SimulatedPhones {
   employee: TestPhone;
   orderId: string;
   entry: TimeEntry | undefined;
@@ -127,11 +127,11 @@ export const eventArbitrary = fc.record({
 
 export type SimulationEvent = typeof eventArbitrary extends fc.Arbitrary<infer Type> ? Type : never;
 
-export async function applyEvent(world: World, event: SimulationEvent): Promise<void> {
+export async function applyEvent(phones: SimulatedPhones, event: SimulationEvent): Promise<void> {
   const { type, index, values } = event;
-  const employee = requireValue(world.employees[event.employeeIndex]);
-  const orderId = requireValue(world.orderIds[event.orderIndex]);
+  const employee = requireValue(phones.employees[event.employeeIndex]);
+  const orderId = requireValue(phones.orderIds[event.orderIndex]);
   const entry = pickItem(employee.getOrder(orderId).entries, index);
-  advanceClocks(world, event.elapsedMinutes);
-  await EVENT_HANDLERS[type]({ ...world, employee, orderId, entry, index, values });
+  advanceClocks(phones, event.elapsedMinutes);
+  await EVENT_HANDLERS[type]({ ...phones, employee, orderId, entry, index, values });
 }

@@ -5,7 +5,7 @@ import { sumMaterials } from '../../../src/domain/entries/materials';
 import { startPhone, type TestPhone } from '../../factories/testPhone';
 import { getRunParameters, PROPERTY_TIMEOUT_MS } from '../runParameters';
 import { applyEvent, eventArbitrary, importMessages, type SimulationEvent } from './events';
-import { createWorld, type World } from './world';
+import { startSimulatedPhones, type SimulatedPhones } from './simulatedPhones';
 
 function listInvoicedEntries(office: TestPhone) {
   return office
@@ -24,7 +24,7 @@ function getTotals(phone: TestPhone, orderId: string, employeeName: string) {
   return { employeeName, minutes: sumDurationMinutes(entries), materials };
 }
 
-function expectEqualTotals({ office, employees, orderIds }: World) {
+function expectEqualTotals({ office, employees, orderIds }: SimulatedPhones) {
   const listTotals = (getPhone: (employee: TestPhone) => TestPhone) =>
     employees.flatMap(employee =>
       orderIds.map(id => getTotals(getPhone(employee), id, employee.getProfile().displayName)),
@@ -39,10 +39,10 @@ async function expectInvoicedEntriesKept(office: TestPhone, act: () => Promise<v
 }
 
 async function simulateEvents(events: readonly SimulationEvent[]) {
-  const world = await createWorld();
-  const { office, employees, orderIds, messages } = world;
+  const phones = await startSimulatedPhones();
+  const { office, employees, orderIds, messages } = phones;
   for (const event of events) {
-    const act = () => applyEvent(world, event);
+    const act = () => applyEvent(phones, event);
     await (event.type === 'undoInvoicing' ? act() : expectInvoicedEntriesKept(office, act));
   }
 
@@ -50,10 +50,10 @@ async function simulateEvents(events: readonly SimulationEvent[]) {
     employees.flatMap(({ sendTimes }) => orderIds.map(sendTimes)),
   );
   await expectInvoicedEntriesKept(office, () => importMessages(office, lastMails));
-  expectEqualTotals(world);
+  expectEqualTotals(phones);
 
   await expectInvoicedEntriesKept(office, () => importMessages(office, messages));
-  expectEqualTotals(world);
+  expectEqualTotals(phones);
 
   for (const phone of [office, ...employees]) {
     expect((await startPhone(phone.services)).getData()).toEqual(phone.getData());

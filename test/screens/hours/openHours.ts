@@ -34,3 +34,13 @@ export async function openHours(phone: TestPhone): Promise<RenderedApp> {
   await pressControl('Hours', 'tab');
   return app;
 }
+
+export async function openBook() {
+  const { office, ...orderIds } = await startOfficeWithHours();
+  return { app: await openHours(office), ...orderIds };
+}
+
+export async function chooseOption(chipName: string | RegExp, optionName: RegExp) {
+  await pressControl(chipName);
+  await pressControl(optionName, 'radio');
+}

@@ -1,13 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { describeOnPlatform } from '../../../../test/device/describeOnPlatform';
 import { renderComponent } from '../../../../test/renderComponent';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { fail } from '../../../utils/result';
 import { Button } from '../Button';
 import { BottomSheet } from './BottomSheet';
-
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 
 function SheetWithFailingAction() {
   const [isVisible, setIsVisible] = useState(true);
@@ -44,10 +43,12 @@ test('exposes only the topmost sheet to screen readers', async () => {
   expect(screen.getByRole('heading')).toHaveTextContent('That did not work');
 });
 
-testOnAndroid('closes only the topmost sheet when the back button is pressed', async () => {
-  await openErrorAboveSheet();
+describeOnPlatform('android', () => {
+  test('closes only the topmost sheet when the back button is pressed', async () => {
+    await openErrorAboveSheet();
 
-  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
-  expect(screen.getByRole('heading')).toHaveTextContent('Your name');
+    expect(screen.getByRole('heading')).toHaveTextContent('Your name');
+  });
 });

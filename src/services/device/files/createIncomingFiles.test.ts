@@ -3,13 +3,13 @@ import { captureConsoleErrors } from '../../../../test/device/captureConsoleErro
 import { describeOnPlatform } from '../../../../test/device/describeOnPlatform';
 import { fileSystemMock } from '../../../../test/device/fileSystemMock';
 import { linkingMock } from '../../../../test/device/linkingMock';
+import { flushPromises } from '../../../../test/flushPromises';
 import type { ExternalFile } from '../../FilePicker';
 import type { IncomingFiles } from '../../IncomingFiles';
 import { createIncomingFiles } from './createIncomingFiles';
 
 captureConsoleErrors();
 
-const flushPromises = () => new Promise(resolve => setImmediate(resolve));
 const addAttachment = () => fileSystemMock.addExternalFile('a.whorder', '{}');
 const EXPECTED_FILE = { name: 'a.whorder', file: { name: 'a.whorder' } };
 

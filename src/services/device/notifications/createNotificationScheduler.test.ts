@@ -1,10 +1,11 @@
 import '../../../../test/device/mockDeviceLibraries';
 import { describeOnPlatform } from '../../../../test/device/describeOnPlatform';
 import { notifeeMock } from '../../../../test/device/notifeeMock';
-import { flushPromises, launchApp, startNotifeePhone } from '../../../../test/device/notifeePhone';
-import type { TestPhone } from '../../../../test/factories/testPhone';
+import { launchApp, startNotifeePhone } from '../../../../test/device/notifeePhone';
 import { addReminder, addReminders } from '../../../../test/factories/reminders';
+import type { TestPhone } from '../../../../test/factories/testPhone';
 import { requireValue } from '../../../../test/factories/unwrap';
+import { flushPromises } from '../../../../test/flushPromises';
 import { syncNotifications } from '../../../store/notifications/syncNotifications';
 import { setReminderEnabled } from '../../../store/reminders/reminderThunks';
 import { AlarmType, RepeatFrequency } from './notifee';

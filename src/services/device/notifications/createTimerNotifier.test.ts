@@ -1,8 +1,9 @@
 import '../../../../test/device/mockDeviceLibraries';
 import { describeOnPlatform } from '../../../../test/device/describeOnPlatform';
 import { notifeeMock } from '../../../../test/device/notifeeMock';
-import { flushPromises, launchApp, startNotifeePhone } from '../../../../test/device/notifeePhone';
+import { launchApp, startNotifeePhone } from '../../../../test/device/notifeePhone';
 import type { TestPhone } from '../../../../test/factories/testPhone';
+import { flushPromises } from '../../../../test/flushPromises';
 import { discardTimer, pauseTimer, startTimer } from '../../../store/timer/timerThunks';
 
 const ONGOING_ID = 'timer/ongoing';

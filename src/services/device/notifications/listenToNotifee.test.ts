@@ -2,7 +2,7 @@ import '../../../../test/device/mockDeviceLibraries';
 import { createFakeClock, type FakeClock } from '../../../../dev/fakes/createFakeClock';
 import { createFakeLogger } from '../../../../dev/fakes/createFakeLogger';
 import { notifeeMock } from '../../../../test/device/notifeeMock';
-import { flushPromises } from '../../../../test/device/notifeePhone';
+import { flushPromises } from '../../../../test/flushPromises';
 import { listenToNotifee } from './listenToNotifee';
 import { EventType } from './notifee';
 

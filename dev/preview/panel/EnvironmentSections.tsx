@@ -1,6 +1,11 @@
 import { useRepeatedRender } from '../../useRepeatedRender';
+import {
+  eraseData,
+  installDemoData,
+  installFiveYearsOfData,
+  type Environment,
+} from '../environment';
 import type { PreviewSettings } from '../previewSettings';
-import { eraseData, installDemoData, installFiveYearsOfData, type World } from '../world';
 import { Choice, Section } from './controls';
 
 const CLOCK_STEPS = [
@@ -12,31 +17,31 @@ const CLOCK_STEPS = [
 
 const timeFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short' });
 
-interface WorldSectionsProps {
-  world: World;
+interface EnvironmentSectionsProps {
+  environment: Environment;
   settings: PreviewSettings;
   onSettingsChange(settings: PreviewSettings): void;
   onClockAdvance(minutes: number): void;
 }
 
 /** The controls for both phones. */
-export function WorldSections({
-  world,
+export function EnvironmentSections({
+  environment,
   settings,
   onSettingsChange,
   onClockAdvance,
-}: WorldSectionsProps) {
+}: EnvironmentSectionsProps) {
   useRepeatedRender();
 
-  async function resetWorld(replaceData: () => Promise<void>) {
-    world.clock.setTime(new Date().toISOString());
+  async function resetEnvironment(replaceData: () => Promise<void>) {
+    environment.clock.setTime(new Date().toISOString());
     await replaceData();
     window.location.reload();
   }
 
   return (
     <>
-      <Section title={`Clock · ${timeFormat.format(world.clock.getEpochMs())}`}>
+      <Section title={`Clock · ${timeFormat.format(environment.clock.getEpochMs())}`}>
         <div className="row">
           {CLOCK_STEPS.map(({ label, minutes }) => (
             <button key={label} onClick={() => onClockAdvance(minutes)}>
@@ -59,11 +64,15 @@ export function WorldSections({
           onChange={language => onSettingsChange({ ...settings, language })}
         />
         <div className="row">
-          <button onClick={() => resetWorld(() => eraseData(world))}>Fresh install</button>
-          <button onClick={() => resetWorld(() => installDemoData(world))}>Reset demo data</button>
+          <button onClick={() => resetEnvironment(() => eraseData(environment))}>
+            Fresh install
+          </button>
+          <button onClick={() => resetEnvironment(() => installDemoData(environment))}>
+            Reset demo data
+          </button>
         </div>
         <div className="row">
-          <button onClick={() => resetWorld(() => installFiveYearsOfData(world))}>
+          <button onClick={() => resetEnvironment(() => installFiveYearsOfData(environment))}>
             Five years of data
           </button>
         </div>

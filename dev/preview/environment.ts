@@ -12,7 +12,7 @@ export const PHONE_ROLES = ['office', 'employee'] as const satisfies Role[];
 export const PHONE_LABELS: Record<Role, string> = { office: 'Office', employee: 'Employee' };
 
 /** What outlasts the phones' pages. */
-export interface World {
+export interface Environment {
   clock: FakeClock;
   storages: Record<Role, PersistentStorage>;
 }
@@ -25,7 +25,7 @@ export interface PreviewPhone {
   show(): void;
 }
 
-export async function openWorld(): Promise<World> {
+export async function openEnvironment(): Promise<Environment> {
   return {
     clock: createTickingClock(),
     storages: {
@@ -35,21 +35,25 @@ export async function openWorld(): Promise<World> {
   };
 }
 
-export async function installDemoData(world: World): Promise<void> {
+export async function installDemoData(environment: Environment): Promise<void> {
   for (const role of PHONE_ROLES) {
-    await world.storages[role].replaceValues(await createStoredValues(role, world.clock));
+    await environment.storages[role].replaceValues(
+      await createStoredValues(role, environment.clock),
+    );
   }
 }
 
 /** The benchmark's data. The two phones share no orders. */
-export async function installFiveYearsOfData(world: World): Promise<void> {
-  const today = toLocalDate(world.clock.getEpochMs(), world.clock);
+export async function installFiveYearsOfData(environment: Environment): Promise<void> {
+  const today = toLocalDate(environment.clock.getEpochMs(), environment.clock);
   for (const [index, role] of PHONE_ROLES.entries()) {
     const data = generateData({ seed: index + 1, entryCount: 50_000, today, role });
-    await world.storages[role].replaceValues(await createStoredValues(data, world.clock));
+    await environment.storages[role].replaceValues(
+      await createStoredValues(data, environment.clock),
+    );
   }
 }
 
-export async function eraseData(world: World): Promise<void> {
-  await Promise.all(PHONE_ROLES.map(role => world.storages[role].replaceValues({})));
+export async function eraseData(environment: Environment): Promise<void> {
+  await Promise.all(PHONE_ROLES.map(role => environment.storages[role].replaceValues({})));
 }

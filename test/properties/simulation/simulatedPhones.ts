@@ -12,7 +12,7 @@ const EMPLOYEES = [
   { displayName: 'Priya', roundingMin: 0, timeZone: 'Asia/Kolkata' },
 ] as const;
 
-export interface World {
+export interface SimulatedPhones {
   office: TestPhone;
   employees: TestPhone[];
   orderIds: string[];
@@ -21,7 +21,7 @@ export interface World {
 }
 
 /** One office, and three employees who have received its two orders. */
-export async function createWorld(): Promise<World> {
+export async function startSimulatedPhones(): Promise<SimulatedPhones> {
   const { createId } = createRandom(1);
   const createServices = (timeZone: string) =>
     createFakeServices({ clock: createFakeClock({ now: START, timeZone }), createId });
@@ -39,6 +39,6 @@ export async function createWorld(): Promise<World> {
   return { office, employees, orderIds, messages: [] };
 }
 
-export function advanceClocks({ office, employees }: World, minutes: number): void {
+export function advanceClocks({ office, employees }: SimulatedPhones, minutes: number): void {
   [office, ...employees].forEach(phone => phone.services.clock.advanceMinutes(minutes));
 }

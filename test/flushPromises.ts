@@ -1,0 +1,3 @@
+export function flushPromises(): Promise<void> {
+  return new Promise(resolve => setImmediate(resolve));
+}
