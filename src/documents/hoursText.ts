@@ -1,5 +1,6 @@
 import { isAdjustment } from '../domain/entries/entryState';
 import { getOperationName } from '../domain/orders/operations';
+import { formatOrderHeading } from '../domain/orders/orderHeading';
 import { formatMinutes } from '../domain/time/durationText';
 import { formatDayOffset, getLocalDate, getLocalTime } from '../domain/time/timestamps';
 import { formatNumber } from '../i18n/formatNumber';
@@ -35,7 +36,7 @@ function createLineFormatter({ t }: DocumentContext) {
 
   return ({ order, entry }: ReportRow): string => {
     const { start, end } = entry;
-    const subject = `${order.number} ${order.title} – ${getOperationName(order, entry.operationId)}`;
+    const subject = `${formatOrderHeading(order)} – ${getOperationName(order, entry.operationId)}`;
     const hours = formatHours(entry.durationMin);
     if (end === null) {
       return `${subject}: ${getLocalDate(start)}, ${hours}`;

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useSavedEntrySnackbar } from '../components/timer/useSavedEntrySnackbar';
 import { useOpenSheetIds } from '../components/ui/sheets/SheetHost';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useFeedback } from '../hooks/useFeedback';
 import { useOnForeground } from '../hooks/useOnForeground';
-import { useSavedEntrySnackbar } from '../hooks/useSavedEntrySnackbar';
-import { selectNotificationDestination } from '../store/notifications/notificationsSlice';
 import { takeNotificationDestination } from '../store/notifications/notificationEvents';
+import { selectNotificationDestination } from '../store/notifications/notificationsSlice';
 import { syncNotifications } from '../store/notifications/syncNotifications';
 import { usePushOrder } from './usePushOrder';
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/common/EmptyState';
+import { useDeleteEntry } from '../components/entries/useDeleteEntry';
 import { EntryForm } from '../components/entryEditor/EntryForm';
 import { ReadOnlyEntry } from '../components/entryEditor/ReadOnlyEntry';
 import { Screen } from '../components/ui/layout/Screen';
 import { createEntryFormValues, toEntryFormValues } from '../domain/entries/entryForm';
 import { isReadOnlyEntry } from '../domain/entries/entryState';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
-import { useDeleteEntry } from '../hooks/useDeleteEntry';
 import { useToday } from '../hooks/useToday';
 import { addEntry, updateEntry } from '../store/entries/entryThunks';
 import { selectOrderById, selectProfile } from '../store/selectors';

@@ -103,7 +103,7 @@ export function ReminderEditorScreen({ navigation, route }: RootScreenProps<'Rem
           control={control}
           name="body"
           label={t('reminders.editor.body')}
-          placeholder={t('reminders.editor.optional')}
+          placeholder={t('common.optional')}
           multiline
         />
       </Card>

@@ -16,6 +16,10 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map(item => [item.id, item]));
 }

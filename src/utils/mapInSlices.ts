@@ -1,4 +1,5 @@
 import type { Result } from '../types/result';
+import { sumBy } from './collections';
 import { succeed } from './result';
 
 interface SliceOptions<Item> {
@@ -20,7 +21,7 @@ export async function mapInSlices<Item, Value>(
   mapItem: (item: Item, index: number) => Result<Value>,
   { getWeight, sliceWeight, onProgress }: SliceOptions<Item>,
 ): Promise<Result<Value[]>> {
-  const totalWeight = items.reduce((sum, item) => sum + getWeight(item), 0);
+  const totalWeight = sumBy(items, getWeight);
   const values: Value[] = [];
   let mappedWeight = 0;
   let sliceEndWeight = sliceWeight;

@@ -85,7 +85,7 @@ defineScenario('no-camera', { data: 'employee' }, phone => openScan(phone, { isA
 defineScenario('file-only', { data: 'office' }, async ({ page, t, evaluate }) => {
   await evaluate(({ services }) => services.filePicker.cancelNextDialog());
   await page.getByRole('button', { name: t('orders.menu.title') }).click();
-  await page.getByRole('button', { name: t('orders.menu.chooseFile') }).click();
+  await page.getByRole('button', { name: t('scan.chooseFile') }).click();
   await page.getByText(t('scan.camera.off.title')).waitFor();
 });
 

@@ -7,6 +7,7 @@ import { formatMinutes } from '../../domain/time/durationText';
 import { spacing } from '../../theme/metrics';
 import type { WorkOrder } from '../../types/order';
 import type { TimeEntry } from '../../types/timeEntry';
+import { joinDetails } from '../../utils/text';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
 import { EntryAnnotation, type EntryAnnotationProps } from './EntryAnnotation';
@@ -37,9 +38,7 @@ export function EntryRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = getOperationName(order, entry.operationId);
-  const subtitle = [...details, isAdjustment(entry) && t('hours.adjustment')]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = joinDetails([...details, isAdjustment(entry) && t('hours.adjustment')]);
   const duration = formatMinutes(entry.durationMin);
   const isInvoiced = entry.invoicedAt !== null;
   const unsentText = isFlaggedUnsent ? t('orderDetail.entries.notSent') : undefined;

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { EntryFormValues } from '../../domain/entries/entryForm';
-import { useDescribeEntryError } from '../../hooks/useDescribeEntryError';
+import { formatOrderHeading } from '../../domain/orders/orderHeading';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -17,6 +17,7 @@ import { EntryDetailsFields } from './EntryDetailsFields';
 import { EntryFields } from './EntryFields';
 import { ModeField } from './ModeField';
 import { RecordedTimeCard } from './RecordedTimeCard';
+import { useDescribeEntryError } from './useDescribeEntryError';
 
 const FIELDS_WITH_ERROR = [
   'operationId',
@@ -90,7 +91,7 @@ export function EntryForm(props: EntryFormProps) {
   return (
     <Screen
       title={title}
-      subtitle={`${order.number} ${order.title}`}
+      subtitle={formatOrderHeading(order)}
       leading="close"
       footer={
         <ButtonRow>

@@ -14,6 +14,7 @@ import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { FieldRow } from '../ui/fields/FieldRow';
 import { FormTextField } from '../ui/fields/FormTextField';
+import { getNextFieldProps } from '../ui/fields/getNextFieldProps';
 import { BottomSheet } from '../ui/sheets/BottomSheet';
 
 const COMMON_UNITS = ['piece', 'metre', 'squareMetre', 'kilogram', 'litre', 'pack'] as const;
@@ -71,9 +72,7 @@ export function MaterialSheet({ material, onSave, onDelete, onClose }: MaterialS
         label={t('materials.name')}
         placeholder={t('materials.namePlaceholder')}
         autoFocus={!material}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('quantity')}
+        {...getNextFieldProps(() => setFocus('quantity'))}
         suggestions={matchSuggestions(suggestions, name)}
         onSuggestionPress={handleSuggestionPress}
       />
@@ -84,9 +83,7 @@ export function MaterialSheet({ material, onSave, onDelete, onClose }: MaterialS
           label={t('materials.quantity')}
           inputMode="decimal"
           selectTextOnFocus
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('unit')}
+          {...getNextFieldProps(() => setFocus('unit'))}
         />
         <FormTextField
           control={control}

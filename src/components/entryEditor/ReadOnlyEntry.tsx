@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { ReportRow } from '../../documents/reportRows';
 import { isAdjustment } from '../../domain/entries/entryState';
 import { getOperationName } from '../../domain/orders/operations';
+import { formatOrderHeading } from '../../domain/orders/orderHeading';
 import { formatMinutes } from '../../domain/time/durationText';
 import { getLocalDate } from '../../domain/time/timestamps';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -47,7 +48,7 @@ export function ReadOnlyEntry({ order, entry }: ReportRow) {
           icon="hammer-wrench"
           tone="success"
           title={getOperationName(order, entry.operationId)}
-          subtitle={`${order.number} ${order.title}`}
+          subtitle={formatOrderHeading(order)}
         />
         <ListRow
           icon="clock-outline"

@@ -5,7 +5,6 @@ import { isReadOnlyEntry, isUnsentEntry } from '../../domain/entries/entryState'
 import { getOperationName } from '../../domain/orders/operations';
 import { requiresSending } from '../../domain/orders/orderActions';
 import { getLocalDate } from '../../domain/time/timestamps';
-import { useDeleteEntry } from '../../hooks/useDeleteEntry';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocale } from '../../hooks/useLocale';
 import type { WorkOrder } from '../../types/order';
@@ -13,6 +12,7 @@ import type { Profile } from '../../types/profile';
 import type { TimeEntry } from '../../types/timeEntry';
 import type { EntryAnnotationProps } from '../entries/EntryAnnotation';
 import { EntryRow } from '../entries/EntryRow';
+import { useDeleteEntry } from '../entries/useDeleteEntry';
 import { SwipeToDeleteRow } from '../ui/SwipeToDeleteRow';
 
 interface OrderEntryRowProps {

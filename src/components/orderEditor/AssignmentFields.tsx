@@ -9,6 +9,7 @@ import { spacing } from '../../theme/metrics';
 import { Card } from '../ui/Card';
 import { DateField } from '../ui/fields/DateField';
 import { FormTextField } from '../ui/fields/FormTextField';
+import { getNextFieldProps } from '../ui/fields/getNextFieldProps';
 
 export function AssignmentFields({ form }: { form: UseFormReturn<OrderFormValues> }) {
   const { t } = useTranslation();
@@ -40,9 +41,7 @@ export function AssignmentFields({ form }: { form: UseFormReturn<OrderFormValues
         autoCapitalize="words"
         autoCorrect={false}
         suggestions={matchSuggestions(employees, assigneeName)}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('notes')}
+        {...getNextFieldProps(() => setFocus('notes'))}
       />
       <FormTextField
         control={control}

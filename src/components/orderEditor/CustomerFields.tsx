@@ -8,6 +8,7 @@ import { selectCustomerSuggestions } from '../../store/suggestions/suggestionSel
 import { spacing } from '../../theme/metrics';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/fields/FormTextField';
+import { getNextFieldProps } from '../ui/fields/getNextFieldProps';
 
 /** The order's title, and whom and where the work is for. */
 export function CustomerFields({ form }: { form: UseFormReturn<OrderFormValues> }) {
@@ -27,14 +28,6 @@ export function CustomerFields({ form }: { form: UseFormReturn<OrderFormValues> 
     fillField('customerPhone', getValues('customerPhone') || (earlierOrder?.customerPhone ?? ''));
   }
 
-  function focusOnSubmit(name: keyof OrderFormValues) {
-    return {
-      returnKeyType: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => setFocus(name),
-    } as const;
-  }
-
   return (
     <Card style={styles.card}>
       <FormTextField
@@ -42,7 +35,7 @@ export function CustomerFields({ form }: { form: UseFormReturn<OrderFormValues> 
         name="title"
         label={t('orderEditor.title')}
         placeholder={t('orderEditor.titlePlaceholder')}
-        {...focusOnSubmit('customerName')}
+        {...getNextFieldProps(() => setFocus('customerName'))}
       />
       <FormTextField
         control={control}
@@ -53,7 +46,7 @@ export function CustomerFields({ form }: { form: UseFormReturn<OrderFormValues> 
         autoCorrect={false}
         suggestions={customerName.trim() === '' ? [] : matchSuggestions(customers, customerName)}
         onSuggestionPress={handleCustomerPress}
-        {...focusOnSubmit('siteAddress')}
+        {...getNextFieldProps(() => setFocus('siteAddress'))}
       />
       <FormTextField
         control={control}
@@ -62,14 +55,14 @@ export function CustomerFields({ form }: { form: UseFormReturn<OrderFormValues> 
         icon="map-marker-outline"
         autoCapitalize="words"
         autoCorrect={false}
-        {...focusOnSubmit('customerPhone')}
+        {...getNextFieldProps(() => setFocus('customerPhone'))}
       />
       <FormTextField
         control={control}
         name="customerPhone"
         label={t('orderEditor.customerPhone')}
         icon="phone-outline"
-        placeholder={t('orderEditor.optional')}
+        placeholder={t('common.optional')}
         inputMode="tel"
         returnKeyType="done"
       />

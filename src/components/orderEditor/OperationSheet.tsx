@@ -7,6 +7,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { FormTextField } from '../ui/fields/FormTextField';
+import { getNextFieldProps } from '../ui/fields/getNextFieldProps';
 import { BottomSheet } from '../ui/sheets/BottomSheet';
 
 interface OperationSheetProps {
@@ -61,9 +62,7 @@ export function OperationSheet(props: OperationSheetProps) {
         label={t('orderEditor.operation.name')}
         placeholder={t('orderEditor.operation.namePlaceholder')}
         autoFocus={isNew}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('plannedHours')}
+        {...getNextFieldProps(() => setFocus('plannedHours'))}
       />
       <FormTextField
         control={control}
@@ -71,17 +70,15 @@ export function OperationSheet(props: OperationSheetProps) {
         label={t('orderEditor.operation.plannedHours')}
         icon="timer-sand"
         unit={t('common.hourUnit')}
-        placeholder={t('orderEditor.optional')}
+        placeholder={t('common.optional')}
         inputMode="decimal"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('description')}
+        {...getNextFieldProps(() => setFocus('description'))}
       />
       <FormTextField
         control={control}
         name="description"
         label={t('orderEditor.operation.description')}
-        placeholder={t('orderEditor.optional')}
+        placeholder={t('common.optional')}
         multiline
       />
     </BottomSheet>

@@ -25,7 +25,7 @@ export function AddOrderButton({ isOffice }: { isOffice: boolean }) {
       onPress: () => navigation.navigate('Scan'),
     },
     {
-      label: t('orders.menu.chooseFile'),
+      label: t('scan.chooseFile'),
       description: t('orders.menu.chooseFileDescription'),
       icon: 'file-import-outline',
       tone: 'tertiary',

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getOperationName } from '../../domain/orders/operations';
+import { formatOrderHeading } from '../../domain/orders/orderHeading';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTimerControls } from '../../hooks/useTimerControls';
 import { selectLastWork } from '../../store/orderList/orderListSelectors';
 import { selectTimer } from '../../store/selectors';
 import type { TimerTarget } from '../../types/timer';
+import { useTimerControls } from '../timer/useTimerControls';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { SummaryRow } from './SummaryRow';
@@ -24,7 +25,7 @@ export function ContinueRow() {
   }
   const { order, entry } = lastWork;
   const title = t('orders.continue', { operation: getOperationName(order, entry.operationId) });
-  const subtitle = `${order.number} ${order.title}`;
+  const subtitle = formatOrderHeading(order);
 
   return (
     <SummaryRow

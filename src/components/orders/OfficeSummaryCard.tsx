@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ContinueRow } from './ContinueRow';
 
-/** Not a pressable `SummaryCard`, because that could not hold the Continue button. */
+/** Only the figure is pressable, because a pressable card could not hold the Continue button. */
 export function OfficeSummaryCard({ onPress }: { onPress(): void }) {
   const { t } = useTranslation();
   const { orderCount, minutes } = useAppSelector(selectReadyToInvoice);

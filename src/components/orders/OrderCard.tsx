@@ -7,6 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme/metrics';
 import type { OrderAggregate } from '../../types/order';
+import { joinDetails } from '../../utils/text';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { StatusPill } from '../ui/StatusPill';
@@ -22,10 +23,6 @@ interface OrderCardProps {
   onPress(orderId: string): void;
 }
 
-function joinTexts(texts: (string | false)[], separator: string): string {
-  return texts.filter(Boolean).join(separator);
-}
-
 export const OrderCard = memo(function OrderCardContent({
   aggregate: { order, summary },
   isAssigneeShown,
@@ -38,8 +35,8 @@ export const OrderCard = memo(function OrderCardContent({
   const { recordedMinutes, plannedMinutes } = summary;
   const isOverdue = overdueDayCount > 0;
 
-  const reference = joinTexts([order.number, isAssigneeShown && order.assigneeName], ' · ');
-  const customer = joinTexts([order.customerName, order.siteAddress], ' · ');
+  const reference = joinDetails([order.number, isAssigneeShown && order.assigneeName]);
+  const customer = joinDetails([order.customerName, order.siteAddress]);
   const dueDate = order.dueDate
     ? t('common.dueDate', { date: formatDate(order.dueDate) })
     : t('orders.noDueDate');

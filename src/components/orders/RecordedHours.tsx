@@ -1,17 +1,17 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { isOverPlan, type PlanProgress } from '../../domain/orders/operationProgress';
 import { formatMinutes } from '../../domain/time/durationText';
+import type { Translator } from '../../i18n/translator';
 import { Text, type TextProps } from '../ui/Text';
 
-function formatPlanSuffix(t: TFunction, { plannedMinutes }: PlanProgress): string {
+function formatPlanSuffix(t: Translator, { plannedMinutes }: PlanProgress): string {
   return plannedMinutes === null
     ? t('common.hourUnit')
     : t('orders.ofPlanned', { duration: formatMinutes(plannedMinutes) });
 }
 
 /** Returns `4:00 of 12:00 h`, or `4:00 h` without planned hours. */
-export function formatRecordedHours(t: TFunction, progress: PlanProgress): string {
+export function formatRecordedHours(t: Translator, progress: PlanProgress): string {
   return `${formatMinutes(progress.recordedMinutes)} ${formatPlanSuffix(t, progress)}`;
 }
 

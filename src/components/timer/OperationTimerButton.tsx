@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useTimerControls } from '../../hooks/useTimerControls';
 import { selectTimerStatus } from '../../store/timer/timerSelectors';
 import { sizes } from '../../theme/metrics';
 import type { Operation } from '../../types/order';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
+import { useTimerControls } from './useTimerControls';
 
 interface OperationTimerButtonProps {
   orderId: string;

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
-import { useTimerControls } from '../../hooks/useTimerControls';
 import { sizes } from '../../theme/metrics';
 import { IconButton } from '../ui/IconButton';
+import { useTimerControls } from './useTimerControls';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getOperationName } from '../../domain/orders/operations';
+import { formatOrderHeading } from '../../domain/orders/orderHeading';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useTimerControls } from '../../hooks/useTimerControls';
 import { selectTimer } from '../../store/selectors';
 import { selectTimerOrder } from '../../store/timer/timerSelectors';
 import { radius, shadows, sizes, spacing } from '../../theme/metrics';
@@ -13,6 +13,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ElapsedTime } from './ElapsedTime';
 import { PauseButton } from './PauseButton';
+import { useTimerControls } from './useTimerControls';
 
 export function TimerBar() {
   const { t } = useTranslation();
@@ -48,7 +49,7 @@ export function TimerBar() {
           )}
         </View>
         <Text variant="caption" color="inverseText" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {`${getOperationName(order, timer.operationId)} · ${order.number} ${order.title}`}
+          {`${getOperationName(order, timer.operationId)} · ${formatOrderHeading(order)}`}
         </Text>
       </View>
       <PauseButton isPaused={isPaused} />

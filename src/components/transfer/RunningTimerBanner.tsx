@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { getOperationName } from '../../domain/orders/operations';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useTimerControls } from '../../hooks/useTimerControls';
 import { selectTimer } from '../../store/selectors';
 import type { WorkOrder } from '../../types/order';
+import { useTimerControls } from '../timer/useTimerControls';
 import { Banner } from '../ui/Banner';
 
 /** Says that a mail or sheet lacks the running time. Renders nothing for a timer on another order. */

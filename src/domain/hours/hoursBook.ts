@@ -2,6 +2,7 @@ import type { HoursFilter } from '../../types/hours';
 import type { OrderAggregate } from '../../types/order';
 import type { DateRange, IsoDate } from '../../types/time';
 import type { TimeEntry } from '../../types/timeEntry';
+import { sumBy } from '../../utils/collections';
 import { getWeekRange } from '../time/calendar';
 import { getLocalDate } from '../time/timestamps';
 import { filterEntries, type OrderEntries } from './filterEntries';
@@ -69,8 +70,8 @@ export function buildHoursBook(orders: readonly OrderAggregate[], filter: HoursF
   const lastDay = days[0];
   const firstDay = days[days.length - 1];
   return {
-    minutes: days.reduce((sum, day) => sum + day.minutes, 0),
-    entryCount: days.reduce((sum, day) => sum + day.entries.length, 0),
+    minutes: sumBy(days, day => day.minutes),
+    entryCount: sumBy(days, day => day.entries.length),
     entryRange: firstDay && lastDay ? { firstDate: firstDay.date, lastDate: lastDay.date } : null,
     weeks: groupByWeek(days),
     orders: matchingOrders,

@@ -1,7 +1,7 @@
 import type { OrderAggregate, WorkOrder } from '../../types/order';
 import type { IsoDate } from '../../types/time';
 import type { TimeEntry } from '../../types/timeEntry';
-import { findBoundaryIndex } from '../../utils/collections';
+import { findBoundaryIndex, sumBy } from '../../utils/collections';
 import { isOwnEntry, sumDurationMinutes } from '../entries/entryState';
 import { listOpenOrders, listOrdersWithStatus } from '../orders/orderSorting';
 import { getWeekRange } from '../time/calendar';
@@ -11,7 +11,7 @@ export function summarizeReadyToInvoice(orders: readonly OrderAggregate[]) {
   const doneOrders = listOrdersWithStatus(orders, 'done');
   return {
     orderCount: doneOrders.length,
-    minutes: doneOrders.reduce((sum, { summary }) => sum + summary.uninvoicedMinutes, 0),
+    minutes: sumBy(doneOrders, ({ summary }) => summary.uninvoicedMinutes),
   };
 }
 
@@ -20,8 +20,8 @@ export function countUnsent(orders: readonly OrderAggregate[]) {
     .filter(({ summary }) => summary.unsentChangeCount > 0)
     .map(({ summary }) => summary);
   return {
-    entryCount: summaries.reduce((sum, summary) => sum + summary.unsentEntryCount, 0),
-    changeCount: summaries.reduce((sum, summary) => sum + summary.unsentChangeCount, 0),
+    entryCount: sumBy(summaries, summary => summary.unsentEntryCount),
+    changeCount: sumBy(summaries, summary => summary.unsentChangeCount),
   };
 }
 

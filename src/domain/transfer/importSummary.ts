@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/collections';
 import type { ImportReport } from './importFiles';
 
 /** The totals of an import, over all its sources. */
@@ -12,10 +13,6 @@ export interface ImportSummary {
   correctedEntryCount: number;
   deletedEntryCount: number;
   addedSignatureCount: number;
-}
-
-function sumBy<Item>(items: readonly Item[], getCount: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getCount(item), 0);
 }
 
 export function listAcceptedImports({ items }: ImportReport) {

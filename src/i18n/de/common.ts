@@ -12,6 +12,7 @@ export const common: typeof english = {
   loading: 'Wird geladen',
   moreActions: 'Weitere Aktionen',
   none: 'Keine',
+  optional: 'Optional',
   ok: 'OK',
   openSettings: 'Einstellungen öffnen',
   retry: 'Erneut versuchen',

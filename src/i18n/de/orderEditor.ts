@@ -13,7 +13,6 @@ export const orderEditor: typeof english = {
   notes: 'Hinweise',
   notesPlaceholder: 'Schlüssel, Parken, Ansprechpartner',
   notesHint: 'Der Mitarbeiter sieht diese Hinweise, der Kunde nicht.',
-  optional: 'Optional',
   operations: 'Arbeitsgänge',
   addOperation: 'Arbeitsgang hinzufügen',
   noPlannedHours: 'Keine Planstunden',

@@ -35,7 +35,6 @@ export const orders: typeof english = {
       office: 'Zeiten vom Handy eines Mitarbeiters',
       employee: 'Einen Auftrag vom Büro-Handy',
     },
-    chooseFile: 'Datei wählen',
     chooseFileDescription: 'Eine .whorder-Datei aus einer E-Mail',
   },
 };

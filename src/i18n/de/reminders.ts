@@ -43,7 +43,6 @@ export const reminders: typeof english = {
     title: 'Titel',
     titlePlaceholder: 'Material abholen',
     body: 'Nachricht',
-    optional: 'Optional',
     repeat: 'Wiederholung',
     date: 'Datum',
     firstDate: 'Beginnt am',

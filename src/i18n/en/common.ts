@@ -10,6 +10,7 @@ export const common = {
   loading: 'Loading',
   moreActions: 'More actions',
   none: 'None',
+  optional: 'Optional',
   ok: 'OK',
   openSettings: 'Open Settings',
   retry: 'Retry',

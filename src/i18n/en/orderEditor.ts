@@ -11,7 +11,6 @@ export const orderEditor = {
   notes: 'Notes',
   notesPlaceholder: 'Key, parking, contact on site',
   notesHint: 'The employee sees these notes. They stay off the job sheet.',
-  optional: 'Optional',
   operations: 'Operations',
   addOperation: 'Add operation',
   noPlannedHours: 'No planned hours',

@@ -33,7 +33,6 @@ export const orders = {
       office: 'Times from an employee’s phone',
       employee: 'An order from the office phone',
     },
-    chooseFile: 'Choose file',
     chooseFileDescription: 'A .whorder file from an e-mail',
   },
 };

@@ -39,7 +39,6 @@ export const reminders = {
     title: 'Title',
     titlePlaceholder: 'Pick up materials',
     body: 'Message',
-    optional: 'Optional',
     repeat: 'Repeat',
     date: 'Date',
     firstDate: 'Starts on',

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { ConfirmedAction } from '../../../components/orderDetail/useOrderActions';
 import { requiresSending } from '../../../domain/orders/orderActions';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useFeedback } from '../../../hooks/useFeedback';
-import type { ConfirmedAction } from '../../../hooks/useOrderActions';
 import { useRunAction } from '../../../hooks/useRunAction';
 import {
   archiveOrder,

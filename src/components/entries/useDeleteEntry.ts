@@ -1,14 +1,14 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isOwnEntry } from '../domain/entries/entryState';
-import { getLocalDate } from '../domain/time/timestamps';
-import { deleteEntry } from '../store/entries/entryThunks';
-import type { TimeEntry } from '../types/timeEntry';
-import { useAppDispatch } from './useAppStore';
-import { useFeedback } from './useFeedback';
-import { useFormatters } from './useFormatters';
-import { useRunAction } from './useRunAction';
-import { useSnackbar } from './useSnackbar';
+import { isOwnEntry } from '../../domain/entries/entryState';
+import { getLocalDate } from '../../domain/time/timestamps';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRunAction } from '../../hooks/useRunAction';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { deleteEntry } from '../../store/entries/entryThunks';
+import type { TimeEntry } from '../../types/timeEntry';
 
 /** Returns a function that asks, deletes the entry, and resolves with whether it is gone. */
 export function useDeleteEntry() {

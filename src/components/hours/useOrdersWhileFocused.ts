@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { selectOrders } from '../store/selectors';
-import { useAppSelector } from './useAppStore';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectOrders } from '../../store/selectors';
 
 /** Keeps the last value while the screen is hidden, so that a save elsewhere recomputes nothing. */
 export function useOrdersWhileFocused() {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatMinutes } from '../domain/time/durationText';
-import { selectOperationName } from '../store/timer/timerSelectors';
-import type { TimeEntry } from '../types/timeEntry';
-import { useAppStore } from './useAppStore';
-import { useSnackbar } from './useSnackbar';
+import { formatMinutes } from '../../domain/time/durationText';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { selectOperationName } from '../../store/timer/timerSelectors';
+import type { TimeEntry } from '../../types/timeEntry';
 
 /** Returns a function that confirms a stopped timer's entry, and offers to open it. */
 export function useSavedEntrySnackbar() {

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sumLastInvoicedMinutes } from '../domain/orders/invoicing';
-import type { OrderAction } from '../domain/orders/orderActions';
-import { unarchiveOrder, undoInvoicing } from '../store/orders/orderThunks';
-import type { OrderRecords } from '../types/order';
-import { useAppDispatch } from './useAppStore';
-import { useFeedback } from './useFeedback';
-import { useFormatters } from './useFormatters';
-import { useRunAction } from './useRunAction';
-import { useTimerControls } from './useTimerControls';
+import { sumLastInvoicedMinutes } from '../../domain/orders/invoicing';
+import type { OrderAction } from '../../domain/orders/orderActions';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRunAction } from '../../hooks/useRunAction';
+import { unarchiveOrder, undoInvoicing } from '../../store/orders/orderThunks';
+import type { OrderRecords } from '../../types/order';
+import { useTimerControls } from '../timer/useTimerControls';
 
 /** The actions that have a sheet of their own, and that a running timer blocks. */
 export type ConfirmedAction = 'markDone' | 'markInvoiced' | 'archive' | 'delete';

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ResumeOutcome } from '../domain/timer/timerActions';
-import { selectTimer } from '../store/selectors';
+import type { ResumeOutcome } from '../../domain/timer/timerActions';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFeedback } from '../../hooks/useFeedback';
+import { selectTimer } from '../../store/selectors';
 import {
   selectOperationName,
   selectTimerOrder,
   selectTimerStatus,
-} from '../store/timer/timerSelectors';
-import { pauseTimer, resumeTimer, startTimer, stopTimer } from '../store/timer/timerThunks';
-import type { Result } from '../types/result';
-import type { TimerTarget } from '../types/timer';
-import { useAppStore } from './useAppStore';
-import { useFeedback } from './useFeedback';
+} from '../../store/timer/timerSelectors';
+import { pauseTimer, resumeTimer, startTimer, stopTimer } from '../../store/timer/timerThunks';
+import type { Result } from '../../types/result';
+import type { TimerTarget } from '../../types/timer';
 import { useSavedEntrySnackbar } from './useSavedEntrySnackbar';
 
 export interface TimerControls {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { describeError } from '../i18n/describeError';
-import type { AppError } from '../types/result';
-import { useFormatters } from './useFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
+import { describeError } from '../../i18n/describeError';
+import type { AppError } from '../../types/result';
 
 /** Returns `describeError` with the times of an overlap on the phone's 12- or 24-hour clock. */
 export function useDescribeEntryError() {
