@@ -20,6 +20,11 @@ import { StatusChips } from './StatusChips';
 /** Below this width, the long placeholder of the search field would be cut off. */
 const MIN_LONG_SEARCH_WIDTH = 340;
 
+/** Not a `gap`: when the end of its window falls between two rows, the list mounts all rows. */
+function CardSeparator() {
+  return <View style={styles.separator} />;
+}
+
 export function OrderList({ isOffice }: { isOffice: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -61,6 +66,7 @@ export function OrderList({ isOffice }: { isOffice: boolean }) {
       renderItem={({ item }) => (
         <OrderCard aggregate={item} isAssigneeShown={isOffice} onPress={openOrder} />
       )}
+      ItemSeparatorComponent={CardSeparator}
       ListHeaderComponent={
         <View style={styles.header}>
           <DamagedRecordsBanner />
@@ -90,6 +96,7 @@ export function OrderList({ isOffice }: { isOffice: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: FAB_CLEARANCE },
-  header: { gap: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: FAB_CLEARANCE },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  separator: { height: spacing.md },
 });
