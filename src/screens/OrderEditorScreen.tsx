@@ -7,7 +7,6 @@ import { CustomerFields } from '../components/orderEditor/CustomerFields';
 import { OperationsField } from '../components/orderEditor/OperationsField';
 import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/layout/Screen';
-import { findOperationRemovalError } from '../domain/orders/operations';
 import {
   EMPTY_ORDER_FORM_VALUES,
   toDuplicateFormValues,
@@ -20,7 +19,7 @@ import { useServices } from '../hooks/useServices';
 import { useSnackbar } from '../hooks/useSnackbar';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
 import { createOrder, updateOrder } from '../store/orders/orderThunks';
-import { selectOrderById, selectTimer } from '../store/selectors';
+import { selectOrderById } from '../store/selectors';
 import type { RootScreenProps } from '../types/navigation';
 
 export function OrderEditorScreen({ navigation, route }: RootScreenProps<'OrderEditor'>) {
@@ -42,13 +41,6 @@ export function OrderEditorScreen({ navigation, route }: RootScreenProps<'OrderE
       return EMPTY_ORDER_FORM_VALUES;
     }
     return orderId ? toOrderFormValues(order) : toDuplicateFormValues(order, createId);
-  }
-
-  function findRemovalError(operationId: string) {
-    const aggregate = findOrder(orderId);
-    return aggregate
-      ? findOperationRemovalError(aggregate, operationId, selectTimer(getState()))
-      : null;
   }
 
   async function saveNewOrder(values: OrderFormValues) {
@@ -88,7 +80,7 @@ export function OrderEditorScreen({ navigation, route }: RootScreenProps<'OrderE
       footer={<Button label={t('orderEditor.save')} onPress={handleSavePress} />}
     >
       <CustomerFields form={form} />
-      <OperationsField control={form.control} findRemovalError={findRemovalError} />
+      <OperationsField control={form.control} orderId={orderId} />
       <AssignmentFields form={form} />
     </Screen>
   );

@@ -1,13 +1,14 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../constants/limits';
-import { sumPlannedMinutes } from '../../domain/orders/operations';
+import { findOperationRemovalError, sumPlannedMinutes } from '../../domain/orders/operations';
 import type { OperationInput, OrderFormValues } from '../../domain/orders/orderSchemas';
 import { formatMinutes } from '../../domain/time/durationText';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
-import type { AppError } from '../../types/result';
+import { selectOrderById, selectTimer } from '../../store/selectors';
 import { FieldError } from '../ui/fields/FieldError';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -17,11 +18,17 @@ import { OperationSheet } from './OperationSheet';
 
 interface OperationsFieldProps {
   control: Control<OrderFormValues>;
-  findRemovalError(operationId: string): AppError | null;
+  /** `undefined` for a new order. */
+  orderId: string | undefined;
 }
 
-export function OperationsField({ control, findRemovalError }: OperationsFieldProps) {
+/** Memoised, so that typing in another field does not render up to 50 rows again. */
+export const OperationsField = memo(function OperationsFieldContent({
+  control,
+  orderId,
+}: OperationsFieldProps) {
   const { t } = useTranslation();
+  const { getState } = useAppStore();
   const { createId } = useServices();
   const { showError } = useFeedback();
   const { field, fieldState } = useController({ control, name: 'operations' });
@@ -48,7 +55,10 @@ export function OperationsField({ control, findRemovalError }: OperationsFieldPr
   }
 
   function deleteOperation(operationId: string) {
-    const error = findRemovalError(operationId);
+    const state = getState();
+    const aggregate = orderId && selectOrderById(state, orderId);
+    const error =
+      aggregate && findOperationRemovalError(aggregate, operationId, selectTimer(state));
     if (error) {
       showError(error);
       return;
@@ -108,4 +118,4 @@ export function OperationsField({ control, findRemovalError }: OperationsFieldPr
       )}
     </>
   );
-}
+});
