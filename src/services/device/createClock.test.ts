@@ -10,10 +10,18 @@ test('returns the system time', () => {
   expect(createClock().getEpochMs()).toBe(1_800_000_000_000);
 });
 
-test.each([
-  { instant: '2027-03-28T00:59:00Z', expectedMinutes: 60 },
-  { instant: '2027-03-28T01:00:00Z', expectedMinutes: 120 },
-])('returns $expectedMinutes minutes at $instant in Berlin', ({ instant, expectedMinutes }) => {
+// A process has one time zone, so `.ci/run` repeats this file with each `TEST_TIME_ZONE`.
+test.each(
+  [
+    { timeZone: 'Europe/Berlin', instant: '2027-03-28T00:59:00Z', expectedMinutes: 60 },
+    { timeZone: 'Europe/Berlin', instant: '2027-03-28T01:00:00Z', expectedMinutes: 120 },
+    { timeZone: 'America/New_York', instant: '2027-03-14T06:59:00Z', expectedMinutes: -300 },
+    { timeZone: 'America/New_York', instant: '2027-03-14T07:00:00Z', expectedMinutes: -240 },
+    { timeZone: 'Australia/Sydney', instant: '2027-04-03T15:59:00Z', expectedMinutes: 660 },
+    { timeZone: 'Australia/Sydney', instant: '2027-04-03T16:00:00Z', expectedMinutes: 600 },
+    { timeZone: 'Asia/Kolkata', instant: '2027-03-28T01:00:00Z', expectedMinutes: 330 },
+  ].filter(({ timeZone }) => timeZone === process.env.TZ),
+)('returns $expectedMinutes minutes at $instant in $timeZone', ({ instant, expectedMinutes }) => {
   expect(createClock().getUtcOffsetMinutes(Date.parse(instant))).toBe(expectedMinutes);
 });
 
