@@ -28,7 +28,11 @@ export function Snackbar() {
 
   return (
     <View
-      style={[styles.bar, !action && styles.passive, { backgroundColor: colors.inverseSurface }]}
+      style={[
+        styles.bar,
+        !action && styles.passive,
+        { backgroundColor: colors.inverseSurface, borderColor: colors.inverseSurfaceVariant },
+      ]}
     >
       <Text
         role="status"
@@ -57,6 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginHorizontal: spacing.lg,
     marginBottom: spacing.lg,
+    borderWidth: 1,
     borderRadius: radius.button,
     boxShadow: shadows.floating,
   },

@@ -41,6 +41,7 @@ export const pdf: typeof english = {
   mailBody:
     'Guten Tag,\n\nim Anhang finden Sie den Arbeitsnachweis für „{{title}}“.\n\nMit freundlichen Grüßen\n{{sender}}',
   noLetterheadTitle: 'Noch kein Briefkopf',
+  addLetterhead: 'Optionen öffnen',
   noLetterheadMessage:
     'Tragen Sie Firmenname und Kontaktzeile ein. Sie stehen dann auf jedem Arbeitsnachweis.',
 };

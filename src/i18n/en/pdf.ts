@@ -39,5 +39,6 @@ export const pdf = {
   mailBody:
     'Hello,\n\nPlease find the job sheet for “{{title}}” attached.\n\nKind regards\n{{sender}}',
   noLetterheadTitle: 'No letterhead yet',
+  addLetterhead: 'Open Settings',
   noLetterheadMessage: 'Add your business name and contact line, and they head every job sheet.',
 };

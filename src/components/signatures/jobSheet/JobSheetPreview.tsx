@@ -35,7 +35,7 @@ export function JobSheetPreview({ records, profile }: { records: OrderRecords; p
           title={t('pdf.noLetterheadTitle')}
           message={t('pdf.noLetterheadMessage')}
           action={{
-            label: t('common.openSettings'),
+            label: t('pdf.addLetterhead'),
             onPress: () => navigation.navigate('Settings'),
           }}
         />
