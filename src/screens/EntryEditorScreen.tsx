@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/common/EmptyState';
 import { useDeleteEntry } from '../components/entries/useDeleteEntry';
-import { EntryForm } from '../components/entryEditor/EntryForm';
 import { ReadOnlyEntry } from '../components/entryEditor/ReadOnlyEntry';
+import { TimeEntryForm } from '../components/entryEditor/TimeEntryForm';
 import { Screen } from '../components/ui/layout/Screen';
 import { createEntryFormValues, toEntryFormValues } from '../domain/entries/entryForm';
 import { isReadOnlyEntry } from '../domain/entries/entryState';
@@ -38,7 +38,7 @@ export function EntryEditorScreen({ navigation, route }: RootScreenProps<'EntryE
   }
   if (!entry) {
     return (
-      <EntryForm
+      <TimeEntryForm
         title={t('entryEditor.addTitle')}
         order={aggregate.order}
         defaultValues={createEntryFormValues(aggregate, profile, today)}
@@ -50,7 +50,7 @@ export function EntryEditorScreen({ navigation, route }: RootScreenProps<'EntryE
     return <ReadOnlyEntry order={aggregate.order} entry={entry} />;
   }
   return (
-    <EntryForm
+    <TimeEntryForm
       title={t('entryEditor.editTitle')}
       order={aggregate.order}
       defaultValues={toEntryFormValues(entry)}

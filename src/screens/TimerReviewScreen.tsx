@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/common/EmptyState';
-import { EntryForm } from '../components/entryEditor/EntryForm';
+import { TimeEntryForm } from '../components/entryEditor/TimeEntryForm';
 import { useDescribeEntryError } from '../components/entryEditor/useDescribeEntryError';
 import { Banner } from '../components/ui/Banner';
 import { Screen } from '../components/ui/layout/Screen';
@@ -46,7 +46,7 @@ export function TimerReviewScreen({ navigation, route }: RootScreenProps<'TimerR
     );
   }
   return (
-    <EntryForm
+    <TimeEntryForm
       title={t('entryEditor.review.title')}
       order={aggregate.order}
       defaultValues={review.values}

@@ -10,7 +10,7 @@ import type { TimerTarget } from '../../types/timer';
 import { useTimerControls } from '../timer/useTimerControls';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
-import { SummaryRow } from './SummaryRow';
+import { SummaryCardAction } from './SummaryCardAction';
 
 /** Starts the timer on the operation last worked on. Renders nothing while a timer runs. */
 export function ContinueRow() {
@@ -28,7 +28,7 @@ export function ContinueRow() {
   const subtitle = formatOrderHeading(order);
 
   return (
-    <SummaryRow
+    <SummaryCardAction
       label={`${title}, ${subtitle}`}
       onPress={() => startOnce({ orderId: order.id, operationId: entry.operationId })}
     >
@@ -41,7 +41,7 @@ export function ContinueRow() {
           {subtitle}
         </Text>
       </View>
-    </SummaryRow>
+    </SummaryCardAction>
   );
 }
 

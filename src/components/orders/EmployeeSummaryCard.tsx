@@ -10,7 +10,7 @@ import { Icon } from '../ui/Icon';
 import { SummaryCard } from '../ui/SummaryCard';
 import { Text } from '../ui/Text';
 import { ContinueRow } from './ContinueRow';
-import { SummaryRow } from './SummaryRow';
+import { SummaryCardAction } from './SummaryCardAction';
 
 export function EmployeeSummaryCard() {
   const { t } = useTranslation();
@@ -38,13 +38,13 @@ export function EmployeeSummaryCard() {
     >
       <ContinueRow />
       {changeCount > 0 && (
-        <SummaryRow label={unsentText} onPress={() => navigation.navigate('SendTimes')}>
+        <SummaryCardAction label={unsentText} onPress={() => navigation.navigate('SendTimes')}>
           <Icon name="email-fast-outline" color="warning" />
           <Text variant="description" style={styles.unsentText}>
             {unsentText}
           </Text>
           <Icon name="chevron-right" />
-        </SummaryRow>
+        </SummaryCardAction>
       )}
     </SummaryCard>
   );

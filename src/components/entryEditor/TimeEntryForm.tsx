@@ -30,7 +30,7 @@ const FIELDS_WITH_ERROR = [
   'note',
 ] as const;
 
-interface EntryFormProps {
+interface TimeEntryFormProps {
   title: string;
   order: WorkOrder;
   defaultValues: EntryFormValues;
@@ -46,7 +46,7 @@ interface EntryFormProps {
 }
 
 /** The screen for adding an entry, editing one and reviewing a timer. It closes after a save. */
-export function EntryForm(props: EntryFormProps) {
+export function TimeEntryForm(props: TimeEntryFormProps) {
   const { title, order, defaultValues, original, notice, shouldRevealDetails, onSave, removal } =
     props;
   const { t } = useTranslation();

@@ -4,14 +4,14 @@ import { sizes, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { Touchable } from '../ui/Touchable';
 
-interface SummaryRowProps {
+interface SummaryCardActionProps {
   label: string;
   onPress(): void;
   children: ReactNode;
 }
 
 /** A pressable row beneath the figure of a summary card. */
-export function SummaryRow({ label, onPress, children }: SummaryRowProps) {
+export function SummaryCardAction({ label, onPress, children }: SummaryCardActionProps) {
   const colors = useColors();
   return (
     <View style={[styles.container, { borderColor: colors.border }]}>
