@@ -100,3 +100,12 @@ defineScenario('code-without-signature', withEntries(addSignature), showCode);
 defineScenario('code-too-large', withEntries(addLongNote), phone => openSheet(phone, 'showCode'));
 
 defineScenario('sent-question', withEntries(), phone => openSheet(phone, 'sendMail'));
+
+defineScenario('everything-sent', { data: 'employee' }, async ({ page, t, evaluate }) => {
+  await page.getByRole('button', { name: t('orders.unsentEntries', { count: 3 }) }).click();
+  await evaluate(({ store }) => {
+    const deletedOrderIds = store.getState().data.orders.map(({ order }) => order.id);
+    store.dispatch({ type: 'data/applyChange', payload: { deletedOrderIds } });
+  });
+  await page.getByText(t('sendTimes.allSentTitle')).waitFor();
+});

@@ -1,6 +1,6 @@
 export const orders = {
   title: 'Work orders',
-  search: 'Search orders, customers, sites',
+  search: 'Search orders and customers',
   shortSearch: 'Search orders',
   create: 'Create order',
   scanOrImport: 'Scan or import order',
