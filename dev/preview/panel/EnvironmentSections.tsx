@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { yieldToEventLoop } from '../../../src/utils/mapInSlices';
 import { useRepeatedRender } from '../../useRepeatedRender';
 import {
   eraseData,
@@ -32,8 +34,11 @@ export function EnvironmentSections({
   onClockAdvance,
 }: EnvironmentSectionsProps) {
   useRepeatedRender();
+  const [isResetting, setIsResetting] = useState(false);
 
   async function resetEnvironment(replaceData: () => Promise<void>) {
+    setIsResetting(true);
+    await yieldToEventLoop();
     environment.clock.setTime(new Date().toISOString());
     await replaceData();
     window.location.reload();
@@ -64,16 +69,25 @@ export function EnvironmentSections({
           onChange={language => onSettingsChange({ ...settings, language })}
         />
         <div className="row">
-          <button onClick={() => resetEnvironment(() => eraseData(environment))}>
+          <button
+            disabled={isResetting}
+            onClick={() => resetEnvironment(() => eraseData(environment))}
+          >
             Fresh install
           </button>
-          <button onClick={() => resetEnvironment(() => installDemoData(environment))}>
+          <button
+            disabled={isResetting}
+            onClick={() => resetEnvironment(() => installDemoData(environment))}
+          >
             Reset demo data
           </button>
         </div>
         <div className="row">
-          <button onClick={() => resetEnvironment(() => installFiveYearsOfData(environment))}>
-            Five years of data
+          <button
+            disabled={isResetting}
+            onClick={() => resetEnvironment(() => installFiveYearsOfData(environment))}
+          >
+            {isResetting ? 'Storing the data…' : 'Five years of data'}
           </button>
         </div>
       </Section>
