@@ -1,3 +1,4 @@
+import { ANIMATION_DURATION_MS } from '../../src/theme/metrics';
 import type { FakeCamera } from '../../dev/fakes/createFakeQrScanner';
 import { markInvoiced } from '../../src/store/orders/orderThunks';
 import type { TransferPayload } from '../../src/types/transfer';
@@ -140,3 +141,16 @@ defineScenario('damaged-file', { data: 'office' }, phone =>
 defineScenario('file-too-large', { data: 'office' }, phone =>
   chooseFiles(phone, { 'video.whorder': ' '.repeat(5_000_001) }),
 );
+
+defineScenario('checking', { data: 'office' }, async phone => {
+  // Holds back the timeout that starts the preview.
+  await phone.page.evaluate(heldDelayMs => {
+    const startTimeout = window.setTimeout.bind(window);
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delayMs: number) =>
+        delayMs === heldDelayMs ? 0 : startTimeout(callback, delayMs),
+    });
+  }, 2 * ANIMATION_DURATION_MS);
+  const names = Array.from({ length: 20 }, (_, index) => `${index}.whorder`);
+  await chooseFiles(phone, Object.fromEntries(names.map(name => [name, readSample('order')])));
+});

@@ -28,6 +28,7 @@ export const scan: typeof english = {
         'Dieses Handy hat keine Kamera, oder eine andere App nutzt sie. Sie können stattdessen eine Datei importieren.',
     },
   },
+  checking: 'Import wird geprüft',
   import: 'Importieren',
   update: 'Aktualisieren',
   showMore: 'Mehr anzeigen (noch {{count}})',

@@ -26,6 +26,7 @@ export const scan = {
         'This phone has no camera, or another app is using it. You can import a file instead.',
     },
   },
+  checking: 'Checking the import',
   import: 'Import',
   update: 'Update',
   showMore: 'Show more ({{count}} left)',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { LIMITS } from '../../../src/constants/limits';
 import { editSample, readSample } from '../../factories/samples';
 import { startEmployeePhone, startOfficePhone } from '../../factories/testPhone';
@@ -123,5 +123,25 @@ describe('Choose file in the menu of Orders', () => {
     const app = await importFromMenu();
 
     expect(app.services.qrScanner.getPermissionRequestCount()).toBe(0);
+  });
+});
+
+describe('when 20 files are chosen', () => {
+  async function chooseTwentyFiles() {
+    const { services } = await openAppAtScan(await startOfficePhone());
+    services.filePicker.queueFiles(...Array(20).fill(ORDER_FILE));
+    await userEvent.press(screen.getByRole('button', { name: 'Choose file' }));
+  }
+
+  test('shows progress before the preview', async () => {
+    await chooseTwentyFiles();
+
+    expect(await screen.findByText('Checking the import')).toBeOnTheScreen();
+  });
+
+  test('replaces the progress with the preview', async () => {
+    await chooseTwentyFiles();
+
+    expect(await screen.findByText('20 files')).toBeOnTheScreen();
   });
 });

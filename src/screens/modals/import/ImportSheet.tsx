@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadingState } from '../../../components/common/LoadingState';
+import { BottomSheet } from '../../../components/ui/sheets/BottomSheet';
 import type { ImportReport, ImportSource } from '../../../domain/transfer/importFiles';
 import { summarizeImport } from '../../../domain/transfer/importSummary';
 import { useAppDispatch } from '../../../hooks/useAppStore';
@@ -7,6 +9,8 @@ import { useAsyncHandler } from '../../../hooks/useAsyncHandler';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { importSources, previewImport } from '../../../store/transfer/transferThunks';
+import { ANIMATION_DURATION_MS } from '../../../theme/metrics';
+import { sumBy } from '../../../utils/collections';
 import { ImportPreviewSheet } from './ImportPreviewSheet';
 import { ImportResultSheet } from './ImportResultSheet';
 
@@ -18,6 +22,17 @@ interface ImportSheetProps {
   onImported(orderIds: string[]): void;
 }
 
+/** From these sizes on, a preview can take half a second on a phone. */
+const LARGE_FILE_COUNT = 20;
+const LARGE_ENTRY_COUNT = 1_000;
+
+function isLargeImport(sources: readonly ImportSource[]): boolean {
+  const entryCount = sumBy(sources, ({ payload }) =>
+    payload.ok ? payload.value.entries.length : 0,
+  );
+  return sources.length >= LARGE_FILE_COUNT || entryCount >= LARGE_ENTRY_COUNT;
+}
+
 /** Leads from the preview of `sources` through their import to its result. */
 export function ImportSheet({ sources, onCancel, onImported }: ImportSheetProps) {
   const { t } = useTranslation();
@@ -26,6 +41,7 @@ export function ImportSheet({ sources, onCancel, onImported }: ImportSheetProps)
   const { showError, showSnackbar } = useFeedback();
   const [preview, setPreview] = useState<ImportReport | null>(null);
   const [result, setResult] = useState<ImportReport | null>(null);
+  const isLarge = isLargeImport(sources);
 
   const loadPreview = useEffectEvent(() => {
     const report = dispatch(previewImport(sources));
@@ -36,7 +52,15 @@ export function ImportSheet({ sources, onCancel, onImported }: ImportSheetProps)
       onCancel();
     }
   });
-  useEffect(() => loadPreview(), []);
+
+  useEffect(() => {
+    if (!isLarge) {
+      return loadPreview();
+    }
+    // The preview blocks the thread, so the sheet with the spinner slides in first.
+    const timeoutId = setTimeout(loadPreview, 2 * ANIMATION_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isLarge]);
 
   async function handleImport() {
     const imported = await runAction(dispatch(importSources(sources)));
@@ -66,9 +90,12 @@ export function ImportSheet({ sources, onCancel, onImported }: ImportSheetProps)
     const { orderIds } = summarizeImport(result);
     return <ImportResultSheet report={result} onClose={() => onImported(orderIds)} />;
   }
+  if (preview) {
+    return <ImportPreviewSheet report={preview} onImport={importer.run} onCancel={handleCancel} />;
+  }
   return (
-    preview && (
-      <ImportPreviewSheet report={preview} onImport={importer.run} onCancel={handleCancel} />
-    )
+    <BottomSheet isVisible={isLarge} title={t('scan.checking')} onClose={onCancel}>
+      <LoadingState />
+    </BottomSheet>
   );
 }
