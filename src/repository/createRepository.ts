@@ -15,6 +15,7 @@ import {
 } from './encodeRecords';
 import { decodeActivePrefix, encodeMetadata, INITIAL_PREFIX, METADATA_KEY } from './metadata';
 import {
+  listKeys,
   readRecords,
   removeInactiveKeys,
   removeKeys,
@@ -39,16 +40,8 @@ export function createRepository(services: RepositoryServices): Repository {
   }
 
   /** A failure is harmless: the keys are never read, and the next start removes them. */
-  async function removeObsoleteKeys(prefix: number, tombstones: readonly EncodedRecord[]) {
-    try {
-      await removeKeys(
-        store,
-        tombstones.map(([key]) => toStorageKey(prefix, key)),
-      );
-      await removeInactiveKeys(store, prefix);
-    } catch (error) {
-      logger.logError('Removing obsolete storage keys failed', error);
-    }
+  function logRemovalFailure(error: unknown) {
+    logger.logError('Removing obsolete storage keys failed', error);
   }
 
   async function load(): Promise<Result<AppData>> {
@@ -57,7 +50,8 @@ export function createRepository(services: RepositoryServices): Repository {
     if (!prefix.ok) {
       return prefix;
     }
-    const records = await readRecords(store, prefix.value);
+    const { activeKeys, inactiveKeys } = await listKeys(store, prefix.value);
+    const records = await readRecords(store, prefix.value, activeKeys);
     // `replaceAll` always writes a record, so the metadata is damaged and no key may be removed.
     if (records.length === 0 && prefix.value !== INITIAL_PREFIX) {
       throw new Error(`activePrefix ${prefix.value} has no records`);
@@ -65,7 +59,8 @@ export function createRepository(services: RepositoryServices): Repository {
     const decoded = decodeRecords(records.filter(record => !isTombstone(record)));
     activePrefix = prefix.value;
     damagedTextsByKey = decoded.damagedTextsByKey;
-    await removeObsoleteKeys(activePrefix, records.filter(isTombstone));
+    const deletedKeys = records.filter(isTombstone).map(([key]) => toStorageKey(prefix.value, key));
+    await removeKeys(store, deletedKeys.concat(inactiveKeys)).catch(logRemovalFailure);
     return succeed(decoded.data);
   }
 
@@ -111,7 +106,7 @@ export function createRepository(services: RepositoryServices): Repository {
     await store.setMany({ [METADATA_KEY]: encodeMetadata(nextPrefix) });
     activePrefix = nextPrefix;
     damagedTextsByKey = new Map();
-    await removeObsoleteKeys(nextPrefix, []);
+    await removeInactiveKeys(store, nextPrefix).catch(logRemovalFailure);
     return succeed(undefined);
   }
 

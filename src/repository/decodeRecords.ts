@@ -7,14 +7,16 @@ import type { OrderAggregate, WorkOrder } from '../types/order';
 import type { Signature } from '../types/signature';
 import type { TimeEntry } from '../types/timeEntry';
 import type { RunningTimer } from '../types/timer';
+import { compareStrings } from '../utils/collections';
 import type { EncodedRecord } from './encodeRecords';
-import { isEntryRowList, toEntry } from './entryRows';
+import { toEntries } from './entryRows';
 import { PROFILE_KEY, REMINDERS_KEY, TIMER_KEY } from './recordKeys';
 import { isOrder, isProfile, isReminderList, isSignature, isTimer } from './recordShapes';
 
 interface OrderParts {
   order: WorkOrder | null;
-  entries: TimeEntry[];
+  /** The entries of each stored month, in any order of months. */
+  months: { key: string; entries: TimeEntry[] }[];
   signatures: Signature[];
 }
 
@@ -25,7 +27,10 @@ export interface DecodedRecords {
 }
 
 function assembleOrder(id: string, parts: OrderParts, timer: RunningTimer | null): OrderAggregate {
-  const { entries, signatures } = parts;
+  const { months, signatures } = parts;
+  const entries = months
+    .sort((left, right) => compareStrings(left.key, right.key))
+    .reduce<TimeEntry[]>((earlier, month) => earlier.concat(month.entries), []);
   const order =
     parts.order ??
     createRecoveredOrder(
@@ -35,7 +40,6 @@ function assembleOrder(id: string, parts: OrderParts, timer: RunningTimer | null
   return createOrderAggregate({ order, entries, signatures: signatures.sort(compareSignatures) });
 }
 
-/** `records` must be sorted by key, which puts the months of an order's entries in order. */
 export function decodeRecords(records: readonly EncodedRecord[]): DecodedRecords {
   const singletons: Pick<AppData, 'profile' | 'timer' | 'reminders'> = {
     profile: null,
@@ -47,21 +51,23 @@ export function decodeRecords(records: readonly EncodedRecord[]): DecodedRecords
   const damagedTextsByKey = new Map<string, string>();
 
   function getOrderParts(orderId: string): OrderParts {
-    const parts = partsByOrderId.get(orderId) ?? { order: null, entries: [], signatures: [] };
+    const parts = partsByOrderId.get(orderId) ?? { order: null, months: [], signatures: [] };
     partsByOrderId.set(orderId, parts);
     return parts;
   }
 
   records.forEach(([key, text]) => {
-    const [type, id = ''] = key.split('/', 2);
+    const keyParts = key.split('/', 2);
+    const type = keyParts[0];
+    const id = keyParts[1] ?? '';
     if (type === 'damaged') {
       damagedRecords.push({ key: key.slice(`${type}/${id}/`.length), text });
       return;
     }
     const value = parseJson(text);
-    if (type === 'entries' && isEntryRowList(value)) {
-      const { entries } = getOrderParts(id);
-      value.forEach(row => entries.push(toEntry(row, id)));
+    const entries = type === 'entries' ? toEntries(value, id) : null;
+    if (entries) {
+      getOrderParts(id).months.push({ key, entries });
     } else if (type === 'order' && isOrder(value)) {
       getOrderParts(id).order = value;
     } else if (type === 'signature' && isSignature(value)) {

@@ -5,7 +5,7 @@ import type { OrderRecords } from '../types/order';
 import type { AppError } from '../types/result';
 import { groupSortedBy } from '../utils/collections';
 import { exceedsByteCount } from '../utils/text';
-import { toEntryRow } from './entryRows';
+import { toEntryRows } from './entryRows';
 import {
   getEntriesKey,
   getOrderKey,
@@ -69,7 +69,7 @@ export function listSingletonRecords(
 
 export function encodeRecord([key, value]: StoredRecord): EncodedRecord {
   const hasEntries = isEntriesKey(key) && Array.isArray(value);
-  return [key, JSON.stringify(hasEntries ? value.map(toEntryRow) : value)];
+  return [key, JSON.stringify(hasEntries ? toEntryRows(value) : value)];
 }
 
 /** Returns only the records that `change` makes different from `data`. */

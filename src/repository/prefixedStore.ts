@@ -14,10 +14,27 @@ export function toStorageValues(
   return Object.fromEntries(records.map(([key, text]) => [toStorageKey(prefix, key), text]));
 }
 
-/** Returns the records under `prefix`, sorted by key. */
-export async function readRecords(store: KeyValueStore, prefix: number): Promise<EncodedRecord[]> {
+/** The inactive keys are what a finished or interrupted `replaceAll` left under other prefixes. */
+export async function listKeys(store: KeyValueStore, prefix: number) {
   const keyStart = toStorageKey(prefix, '');
-  const keys = (await store.getAllKeys()).filter(key => key.startsWith(keyStart)).sort();
+  const activeKeys: string[] = [];
+  const inactiveKeys: string[] = [];
+  (await store.getAllKeys()).forEach(key => {
+    if (key.startsWith(keyStart)) {
+      activeKeys.push(key);
+    } else if (key !== METADATA_KEY) {
+      inactiveKeys.push(key);
+    }
+  });
+  return { activeKeys, inactiveKeys };
+}
+
+export async function readRecords(
+  store: KeyValueStore,
+  prefix: number,
+  keys: readonly string[],
+): Promise<EncodedRecord[]> {
+  const keyStart = toStorageKey(prefix, '');
   const records: EncodedRecord[] = [];
   for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
     const values = await store.getMany(batch);
@@ -38,12 +55,6 @@ export async function removeKeys(store: KeyValueStore, keys: readonly string[]):
   }
 }
 
-/** Removes what a finished or interrupted `replaceAll` left under other prefixes. */
 export async function removeInactiveKeys(store: KeyValueStore, prefix: number): Promise<void> {
-  const keyStart = toStorageKey(prefix, '');
-  const keys = await store.getAllKeys();
-  await removeKeys(
-    store,
-    keys.filter(key => key !== METADATA_KEY && !key.startsWith(keyStart)),
-  );
+  await removeKeys(store, (await listKeys(store, prefix)).inactiveKeys);
 }
