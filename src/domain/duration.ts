@@ -10,7 +10,7 @@ export interface DurationInput {
   roundingMin: number;
 }
 
-function calculateSpanMinutes({ start, end }: DurationInput): number {
+export function calculateSpanMinutes({ start, end }: DurationInput): number {
   return end ? toEpochMinutes(end) - toEpochMinutes(start) : 0;
 }
 
@@ -41,7 +41,8 @@ export function findDurationError(input: DurationInput): AppError | null {
   if (input.end && spanMinutes <= input.breakMin) {
     return { code: 'breakTooLong', field: 'breakMin' };
   }
-  if (calculateDurationMinutes(input) > LIMITS.maxEntryMinutes) {
+  // Every rounding step divides the limit, so rounding cannot exceed it.
+  if ((input.manualMinutes ?? spanMinutes - input.breakMin) > LIMITS.maxEntryMinutes) {
     return { code: 'durationTooLong', field: hasManualMinutes ? 'manualMinutes' : 'end' };
   }
   return null;

@@ -81,6 +81,8 @@ export interface OrderSummary {
   unsentChangeCount: number;
   /** The day on which the latest entry ends; `null` without entries. */
   lastEntryDate: IsoDate | null;
+  /** No entry ends more minutes after its start than this. */
+  maxSpanMinutes: number;
 }
 
 export interface OrderAggregate extends OrderRecords {

@@ -51,7 +51,7 @@ export function OrderDetailList({ aggregate, profile, onAddEntry }: OrderDetailL
   const [areMaterialsExpanded, setAreMaterialsExpanded] = useState(false);
   const operations = useMemo(() => listOperationProgress(aggregate), [aggregate]);
   const materials = useMemo(() => sumOrderMaterials([aggregate]), [aggregate]);
-  const entries = useMemo(() => [...aggregate.entries].reverse(), [aggregate.entries]);
+  const entries = useMemo(() => aggregate.entries.slice().reverse(), [aggregate.entries]);
   const isOverlapping = useMemo(() => createOverlapLookup(orders, entries), [orders, entries]);
   const { order } = aggregate;
 

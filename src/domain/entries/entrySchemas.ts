@@ -20,7 +20,7 @@ export const manualMinutesSchema = v.pipe(
 
 export const entryNoteSchema = createMultilineSchema(LIMITS.maxEntryNoteLength, 'noteTooLong');
 
-export const revisionSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+export const revisionSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER, 'valueInvalid');
 
 /** The editor's time fields. Only those of the selected mode are validated. */
 export const entryTimesFormSchema = v.variant('mode', [

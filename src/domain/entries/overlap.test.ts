@@ -1,4 +1,5 @@
-import { startPhonesWithOrder } from '../../../test/factories/testPhone';
+import { editSample, readSample, SAMPLE_ORDER_ID } from '../../../test/factories/samples';
+import { startOfficePhone, startPhonesWithOrder } from '../../../test/factories/testPhone';
 import { startTimer } from '../../store/timer/timerThunks';
 import { findOverlappingEntryIds } from './overlap';
 
@@ -77,4 +78,18 @@ test('flags both entries when an import makes them overlap', async () => {
 test('saves a note on an entry that an import made overlap', async () => {
   const { office, entry } = await startWithImportedOverlap();
   expect((await office.tryEditEntry(entry, { note: 'Checked' })).ok).toBe(true);
+});
+
+test.each([
+  { name: 'a break of several days', times: { breakMin: 14_400 } },
+  { name: 'a typed duration', times: { manualMinutes: 60 } },
+])('refuses an entry within an imported span of ten days with $name', async ({ times }) => {
+  const office = await startOfficePhone();
+  const firstEntry = { ...times, start: '2026-12-01T08:00+01:00', end: '2026-12-11T09:00+01:00' };
+  await office.importText(readSample('order'));
+  await office.importText(editSample('times', { firstEntry }));
+  const values = { employeeName: 'Alex', date: '2026-12-10' };
+  expect(await office.tryAddEntry(SAMPLE_ORDER_ID, values)).toMatchObject({
+    error: { code: 'entryOverlaps' },
+  });
 });

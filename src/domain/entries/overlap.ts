@@ -3,11 +3,11 @@ import type { OrderAggregate } from '../../types/order';
 import type { AppError } from '../../types/result';
 import type { LocalTimestamp } from '../../types/time';
 import type { TimeEntry } from '../../types/timeEntry';
-import { groupBy } from '../../utils/collections';
+import { findBoundaryIndex, groupBy } from '../../utils/collections';
 import { normalizeName } from '../../utils/text';
 import { getOperationName } from '../orders/operations';
-import { findOrder } from '../orders/orderAggregate';
-import { addDays, MS_PER_MINUTE } from '../time/calendar';
+import { findOrder, listOrdersActiveSince } from '../orders/orderAggregate';
+import { addDays, MS_PER_DAY, MS_PER_MINUTE } from '../time/calendar';
 import { getLocalDate, getLocalTime, toEpochMinutes } from '../time/timestamps';
 
 /** UTC offsets differ by up to 26 hours, so one instant can be written on dates this far apart. */
@@ -35,12 +35,25 @@ function listEntriesNear(
 ): IntervalEntry[] {
   const lowerBound = addDays(getLocalDate(start), -DATE_MARGIN_DAYS);
   const upperBound = addDays(getLocalDate(end), DATE_MARGIN_DAYS + 1);
-  return orders
-    .filter(({ summary }) => summary.lastEntryDate !== null && summary.lastEntryDate >= lowerBound)
+  const activeOrders = listOrdersActiveSince(orders, lowerBound);
+  const maxSpanMinutes = activeOrders.reduce(
+    (max, { summary }) => Math.max(max, summary.maxSpanMinutes),
+    0,
+  );
+  const earliestStart = addDays(
+    lowerBound,
+    -Math.ceil((maxSpanMinutes * MS_PER_MINUTE) / MS_PER_DAY),
+  );
+  return activeOrders
     .flatMap(({ entries }) =>
-      entries.filter(entry => (entry.end ?? '') >= lowerBound && entry.start < upperBound),
+      entries.slice(
+        findBoundaryIndex(entries, entry => entry.start >= earliestStart),
+        findBoundaryIndex(entries, entry => entry.start >= upperBound),
+      ),
     )
-    .filter(hasCurrentInterval);
+    .filter(
+      (entry): entry is IntervalEntry => hasCurrentInterval(entry) && entry.end >= lowerBound,
+    );
 }
 
 function toMinuteInterval({ id, start, end }: WorkInterval) {

@@ -2,7 +2,8 @@ import type { OrderAggregate } from '../../types/order';
 import type { TimeEntry } from '../../types/timeEntry';
 import { findOverlappingEntryIds } from './overlap';
 
-const BATCH_SIZE = 50;
+/** About one screen of rows. */
+const BATCH_SIZE = 10;
 
 /**
  * Returns a function that tells whether `entries[index]` overlaps another entry in `orders`. It

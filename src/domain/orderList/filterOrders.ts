@@ -10,29 +10,31 @@ export type StatusCounts = Record<StatusFilter, number>;
 
 const searchTextByOrder = new WeakMap<WorkOrder, string>();
 
-/** Normalises the texts as the lines of one, because on Hermes each call has a high fixed cost. */
-function cacheSearchTexts(orders: readonly OrderAggregate[]): void {
-  const uncached = orders.map(({ order }) => order).filter(order => !searchTextByOrder.has(order));
-  const lines = uncached.map(({ number, title, customerName, siteAddress, assigneeName }) =>
-    [number, title, customerName, siteAddress, assigneeName].join(' '),
-  );
-  const searchTexts = normalizeSearchText(lines.join('\n')).split('\n');
-  uncached.forEach((order, index) => searchTextByOrder.set(order, searchTexts[index] ?? ''));
+function toSearchLine({ number, title, customerName, siteAddress, assigneeName }: WorkOrder) {
+  return `${number} ${title} ${customerName} ${siteAddress} ${assigneeName}`;
 }
 
-/** Returns the orders that contain every word of `query`, ignoring case and accents. */
+/**
+ * Returns the search text of each of `orders`. Uncached texts are normalised as the lines of one,
+ * because on Hermes each call has a high fixed cost.
+ */
+export function listSearchTexts(orders: readonly OrderAggregate[]): string[] {
+  const uncached = orders.map(({ order }) => order).filter(order => !searchTextByOrder.has(order));
+  const searchTexts = normalizeSearchText(uncached.map(toSearchLine).join('\n')).split('\n');
+  uncached.forEach((order, index) => searchTextByOrder.set(order, searchTexts[index] ?? ''));
+  return uncached.length === orders.length
+    ? searchTexts
+    : orders.map(({ order }) => searchTextByOrder.get(order) ?? '');
+}
+
+/** Returns the orders whose search text contains every word of `query`, ignoring case and accents. */
 export function searchOrders(
   orders: readonly OrderAggregate[],
+  searchTexts: readonly string[],
   query: string,
 ): readonly OrderAggregate[] {
   const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
-  if (words.length > 0) {
-    cacheSearchTexts(orders);
-  }
-  return words.reduce(
-    (matches, word) => matches.filter(({ order }) => searchTextByOrder.get(order)?.includes(word)),
-    orders,
-  );
+  return orders.filter((_, index) => words.every(word => searchTexts[index]?.includes(word)));
 }
 
 export function filterOrdersByStatus(orders: readonly OrderAggregate[], filter: StatusFilter) {

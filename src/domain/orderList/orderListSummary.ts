@@ -3,6 +3,7 @@ import type { IsoDate } from '../../types/time';
 import type { TimeEntry } from '../../types/timeEntry';
 import { findBoundaryIndex, sumBy } from '../../utils/collections';
 import { isOwnEntry, sumDurationMinutes } from '../entries/entryState';
+import { listOrdersActiveSince } from '../orders/orderAggregate';
 import { listOpenOrders, listOrdersWithStatus } from '../orders/orderSorting';
 import { getWeekRange } from '../time/calendar';
 import { getLocalDate } from '../time/timestamps';
@@ -28,8 +29,7 @@ export function countUnsent(orders: readonly OrderAggregate[]) {
 /** Sums the entries that this device recorded on `today` and in its ISO week. */
 export function sumOwnMinutes(orders: readonly OrderAggregate[], today: IsoDate) {
   const { firstDate, lastDate } = getWeekRange(today);
-  const weekEntries = orders
-    .filter(({ summary }) => summary.lastEntryDate !== null && summary.lastEntryDate >= firstDate)
+  const weekEntries = listOrdersActiveSince(orders, firstDate)
     .flatMap(({ entries }) =>
       entries.slice(findBoundaryIndex(entries, entry => entry.start >= firstDate)),
     )

@@ -1,6 +1,5 @@
 import type { Operation, OrderRecords } from '../../types/order';
-import { groupBy } from '../../utils/collections';
-import { sumDurationMinutes } from '../entries/entryState';
+import type { TimeEntry } from '../../types/timeEntry';
 import { sumPlannedMinutes } from './operations';
 
 export interface PlanProgress {
@@ -18,10 +17,15 @@ export function isOverPlan({ recordedMinutes, plannedMinutes }: PlanProgress): b
 }
 
 export function listOperationProgress({ order, entries }: OrderRecords): OperationProgress[] {
-  const entriesByOperationId = groupBy(entries, entry => entry.operationId);
+  // An object, because on Hermes a Map hashes its key again at every access.
+  const minutesByOperationId: Record<string, number> = {};
+  for (let index = 0; index < entries.length; index += 1) {
+    const { operationId, durationMin } = entries[index] as TimeEntry;
+    minutesByOperationId[operationId] = (minutesByOperationId[operationId] ?? 0) + durationMin;
+  }
   return order.operations.map(operation => ({
     operation,
-    recordedMinutes: sumDurationMinutes(entriesByOperationId.get(operation.id) ?? []),
+    recordedMinutes: minutesByOperationId[operation.id] ?? 0,
     plannedMinutes: sumPlannedMinutes([operation]),
   }));
 }

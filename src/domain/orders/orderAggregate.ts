@@ -2,15 +2,17 @@ import type { AppData } from '../../types/appData';
 import type { OrderAggregate, OrderRecords, OrderSummary, WorkOrder } from '../../types/order';
 import type { Result } from '../../types/result';
 import type { Signature } from '../../types/signature';
+import type { IsoDate } from '../../types/time';
 import type { TimeEntry } from '../../types/timeEntry';
 import { compareStrings, insertSorted } from '../../utils/collections';
 import { fail, succeed } from '../../utils/result';
+import { calculateSpanMinutes } from '../duration';
 import { isOwnEntry } from '../entries/entryState';
 import { getLocalDate } from '../time/timestamps';
 import { countUnsentNonEntryChanges } from '../transfer/unsentChanges';
 import { sumPlannedMinutes } from './operations';
 
-/** One pass over the entries, because this runs for every stored entry at start. */
+/** One indexed loop, which Hermes runs fastest, because this runs for every stored entry at start. */
 function summarizeOrder(records: OrderRecords): OrderSummary {
   let recordedMinutes = 0;
   let uninvoicedMinutes = 0;
@@ -18,7 +20,10 @@ function summarizeOrder(records: OrderRecords): OrderSummary {
   let unsentMinutes = 0;
   let unsentEntryCount = 0;
   let lastTimestamp = '';
-  records.entries.forEach(entry => {
+  let maxSpanMinutes = 0;
+  const { entries } = records;
+  for (let index = 0; index < entries.length; index += 1) {
+    const entry = entries[index] as TimeEntry;
     recordedMinutes += entry.durationMin;
     if (entry.invoicedAt === null) {
       uninvoicedMinutes += entry.durationMin;
@@ -33,7 +38,14 @@ function summarizeOrder(records: OrderRecords): OrderSummary {
     if (endTimestamp > lastTimestamp) {
       lastTimestamp = endTimestamp;
     }
-  });
+    const spanMinutes =
+      entry.manualMinutes === null
+        ? entry.durationMin + entry.breakMin
+        : calculateSpanMinutes(entry);
+    if (spanMinutes > maxSpanMinutes) {
+      maxSpanMinutes = spanMinutes;
+    }
+  }
   return {
     plannedMinutes: sumPlannedMinutes(records.order.operations),
     recordedMinutes,
@@ -43,6 +55,7 @@ function summarizeOrder(records: OrderRecords): OrderSummary {
     unsentEntryCount,
     unsentChangeCount: unsentEntryCount + countUnsentNonEntryChanges(records),
     lastEntryDate: lastTimestamp === '' ? null : getLocalDate(lastTimestamp),
+    maxSpanMinutes,
   };
 }
 
@@ -71,6 +84,18 @@ export function compareSignatures(left: Signature, right: Signature): number {
 export function upsertEntry(entries: readonly TimeEntry[], entry: TimeEntry): TimeEntry[] {
   const otherEntries = entries.filter(({ id }) => id !== entry.id);
   return insertSorted(otherEntries, entry, compareEntries);
+}
+
+/** Returns the orders with an entry that ends on or after `date`. It runs several times per save. */
+export function listOrdersActiveSince(orders: readonly OrderAggregate[], date: IsoDate) {
+  const activeOrders: OrderAggregate[] = [];
+  for (let index = 0; index < orders.length; index += 1) {
+    const aggregate = orders[index] as OrderAggregate;
+    if ((aggregate.summary.lastEntryDate ?? '') >= date) {
+      activeOrders.push(aggregate);
+    }
+  }
+  return activeOrders;
 }
 
 export function findOrder(

@@ -21,8 +21,8 @@ export function isOpenStatus(status: OrderStatus): boolean {
 
 /** Open orders come first, by due date. The others follow by status, newest first. */
 export function compareOrders(
-  { order: left }: OrderAggregate,
-  { order: right }: OrderAggregate,
+  { order: left }: Pick<OrderAggregate, 'order'>,
+  { order: right }: Pick<OrderAggregate, 'order'>,
 ): number {
   const rank = STATUS_RANKS[left.status];
   const rankDifference = left.status === right.status ? 0 : rank - STATUS_RANKS[right.status];

@@ -38,9 +38,9 @@ export function createMultilineSchema(maxLength: number, tooLongCode: ErrorCode)
 }
 
 export function createIntegerSchema(min: number, max: number, code: ErrorCode) {
-  return v.pipe(
-    v.number(code),
-    createCheck(value => Number.isInteger(value) && value >= min && value <= max, code),
+  return v.custom<number>(
+    value => typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max,
+    code,
   );
 }
 

@@ -2,6 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import {
   countOrdersByStatus,
   filterOrdersByStatus,
+  listSearchTexts,
   searchOrders,
   type StatusFilter,
 } from '../../domain/orderList/filterOrders';
@@ -18,12 +19,18 @@ import type { RootState } from '../storeTypes';
 /** The default cache would keep a result for every query ever typed. */
 const LATEST_RESULT_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
-const selectMatchingOrders = createSelector(
-  [selectOrders, (_state: RootState, query: string) => query],
+const selectSearchTexts = createSelector([selectOrders], listSearchTexts);
+
+const selectSearchResult = createSelector(
+  [selectOrders, selectSearchTexts, (_state: RootState, query: string) => query],
   searchOrders,
-  // An empty query returns all orders, which the identity check would report as a mistake.
-  { ...LATEST_RESULT_ONLY, devModeChecks: { identityFunctionCheck: 'never' } },
+  LATEST_RESULT_ONLY,
 );
+
+/** The search texts are not built until there is a query. */
+function selectMatchingOrders(state: RootState, query: string) {
+  return query === '' ? selectOrders(state) : selectSearchResult(state, query);
+}
 
 export const selectStatusCounts = createSelector([selectMatchingOrders], countOrdersByStatus);
 
